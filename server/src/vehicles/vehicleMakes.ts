@@ -1,5 +1,6 @@
 import { bodyTypeSchema, type VehicleMake } from '@/core/schemas/vehicles';
 import groupBy from 'lodash/groupBy';
+import once from 'lodash/once';
 import { z } from 'zod';
 
 import { readReferenceRows } from '../referenceData';
@@ -17,8 +18,8 @@ function toListedName(row: z.infer<typeof makeRowSchema>): Omit<VehicleMake, 'mo
   return { id: row.id, nameEn: row.name_en, nameAr: row.name_ar, aliases };
 }
 
-/** Reads the one bundled list of makes and models, in file order. */
-export function readVehicleMakes(): VehicleMake[] {
+/** Reads the one bundled list of makes and models, in file order, once per process. */
+export const readVehicleMakes = once((): VehicleMake[] => {
   const modelRowsByMake = groupBy(
     readReferenceRows('vehicle-models.csv', modelRowSchema),
     (row) => row.make_id,
@@ -30,4 +31,4 @@ export function readVehicleMakes(): VehicleMake[] {
       bodyType: modelRow.body_type,
     })),
   }));
-}
+});
