@@ -24,11 +24,3 @@ export const sessionChangesSchema = createContactSchema().extend({
   language: languageSchema.optional(),
 });
 export type SessionChanges = z.infer<typeof sessionChangesSchema>;
-
-/** What deleting the session removes from the server. */
-export const recordCountsSchema = z.object({
-  vehicleCount: z.int(),
-  quoteCount: z.int(),
-  photoCount: z.int(),
-});
-export type RecordCounts = z.infer<typeof recordCountsSchema>;

@@ -1,0 +1,28 @@
+import { useMemo, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import type { Language } from '@/core/schemas/common';
+import { createI18n } from '@/i18n';
+
+import { createRequiredContext } from './createRequiredContext';
+
+const [LanguageContext, useLanguage] = createRequiredContext<Language>('LanguageProvider');
+export { useLanguage };
+
+export function useIsRtl(): boolean {
+  return useLanguage() === 'ar';
+}
+
+interface LanguageProviderProps {
+  language: Language;
+  children: ReactNode;
+}
+
+export function LanguageProvider({ language, children }: LanguageProviderProps): ReactNode {
+  const i18n = useMemo(() => createI18n(language), [language]);
+  return (
+    <LanguageContext value={language}>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    </LanguageContext>
+  );
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { PHOTO_LONG_EDGE_PX } from '@/core/schemas/quotes';
+
+import type { PhotoService } from '../types';
+
+const JPEG_QUALITY = 0.8;
+const PHOTO_DIRECTORY_NAME = 'quote-photos';
+/** Where expo-camera, expo-image-picker and expo-image-manipulator write, inside the cache. */
+const TEMPORARY_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];
+
+/** Photos are kept in the document directory, because the system may empty the cache. */
+function getPhotoDirectory(): Directory {
+  return new Directory(Paths.document, PHOTO_DIRECTORY_NAME);
+}
+
+function getPhotoFile(fileName: string): File {
+  return new File(getPhotoDirectory(), fileName);
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Rendering applies the EXIF orientation, so the size is read from the rendered image. */
+async function renderScaledImage(sourceUri: string): Promise<ImageRef> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  const image = await context.renderAsync();
+  if (Math.max(image.width, image.height) <= PHOTO_LONG_EDGE_PX) return image;
+  const longEdge = image.width >= image.height ? 'width' : 'height';
+  return context.resize({ [longEdge]: PHOTO_LONG_EDGE_PX }).renderAsync();
+}
+
+export const photos: PhotoService = {
+  // The system photo picker needs no permission on either platform.
+  async pickFromGallery(maxCount) {
+    const result = await launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+    });
+    // Android pickers before version 13 ignore selectionLimit.
+    return (result.assets ?? []).slice(0, maxCount).map((asset) => asset.uri);
+  },
+
+  async importPhoto(sourceUri) {
+    const image = await renderScaledImage(sourceUri);
+    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const fileName = `${randomUUID()}.jpg`;
+    getPhotoDirectory().create({ idempotent: true });
+    await new File(jpeg.uri).move(getPhotoFile(fileName));
+    return fileName;
+  },
+
+  getPhotoUri: (fileName) => getPhotoFile(fileName).uri,
+
+  // React Native's FormData reads the file itself from a { uri, name, type } object.
+  createUploadPart: async (fileName) =>
+    ({ uri: getPhotoFile(fileName).uri, name: fileName, type: 'image/jpeg' }) as unknown as Blob,
+
+  deletePhoto: (fileName) => deleteIfPresent(getPhotoFile(fileName)),
+
+  deleteAllPhotos() {
+    deleteIfPresent(getPhotoDirectory());
+    for (const name of TEMPORARY_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
+  },
+
+  async clearImageCache() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+};
