@@ -2,36 +2,37 @@ import { normalizeDigits, removeInvisibleCharacters } from './text';
 
 export type DecimalResult = { value: number } | { error: 'invalid' | 'ambiguous' };
 
-const POINT_DECIMAL = /^(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/;
-const COMMA_DECIMAL = /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/;
+const POINT_DECIMAL = /^(\d*|[1-9]\d{0,2}([, ]\d{3})+)([.٫]\d*)?$/;
+const COMMA_DECIMAL = /^(\d*|[1-9]\d{0,2}([. ]\d{3})+)(,\d*)?$/;
 
 /**
  * Parses a non-negative number in either convention ("1,250.50" or "1.250,50") and in any digits.
  *
- * A reading with more than `maxDecimals` significant decimals is discarded. When two different
- * readings remain, as for "1,250" (1250 or 1.25), the result is 'ambiguous'.
+ * Text with two readings, such as "1,250" (1250 or 1.25), is 'ambiguous'. A value with more than
+ * `maxDecimals` significant decimals is 'invalid'.
  */
 export function parseDecimal(text: string, maxDecimals: number): DecimalResult {
-  const compactText = normalizeDigits(removeInvisibleCharacters(text))
-    .replace(/[\s٬']/g, '')
+  const cleanText = normalizeDigits(removeInvisibleCharacters(text))
+    .trim()
+    .replace(/[\s٬'’]/g, ' ')
     .replace(/،/g, ',');
-  const values = new Set(
-    listReadings(compactText, maxDecimals)
-      .filter((reading) => /\d/.test(reading))
-      .map(Number)
-      .filter((value) => Number.isFinite(value) && Number(value.toFixed(maxDecimals)) === value),
-  );
-  const [value] = values;
-  if (value === undefined) return { error: 'invalid' };
-  return values.size > 1 ? { error: 'ambiguous' } : { value };
+  if (!/\d/.test(cleanText)) return { error: 'invalid' };
+  const [value, otherValue = value] = listReadings(cleanText, maxDecimals);
+  if (value === undefined || !Number.isFinite(value)) return { error: 'invalid' };
+  if (value !== otherValue) return { error: 'ambiguous' };
+  return Number(value.toFixed(maxDecimals)) === value ? { value } : { error: 'invalid' };
 }
 
-/** Returns each way to read `text`, written with a decimal point and no grouping. */
-function listReadings(text: string, maxDecimals: number): string[] {
-  const pointText = text.replace('٫', '.');
-  const pointReadings = POINT_DECIMAL.test(pointText) ? [pointText.replace(/,/g, '')] : [];
-  // The Arabic decimal mark has one meaning, and so has "12.500" in a three-decimal currency.
-  if (text.includes('٫') || (maxDecimals === 3 && /^\d+\.\d{3}$/.test(text))) return pointReadings;
-  const commaReadings = COMMA_DECIMAL.test(text) ? [text.replace(/\./g, '').replace(',', '.')] : [];
-  return [...pointReadings, ...commaReadings];
+/** Returns the value of `text` in each convention that can have produced it. */
+function listReadings(text: string, maxDecimals: number): number[] {
+  const readings: number[] = [];
+  if (POINT_DECIMAL.test(text)) readings.push(Number(text.replace(/[, ]/g, '').replace('٫', '.')));
+  // "12.500" is how a three-decimal currency is written, and "12,500" how a whole number is.
+  const isUsualForm =
+    (maxDecimals === 3 && /^\d+\.\d{3}$/.test(text)) ||
+    (maxDecimals === 0 && /^\d+,\d{3}$/.test(text));
+  if (!isUsualForm && COMMA_DECIMAL.test(text)) {
+    readings.push(Number(text.replace(/[. ]/g, '').replace(',', '.')));
+  }
+  return readings;
 }

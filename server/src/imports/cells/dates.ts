@@ -1,0 +1,89 @@
+import { timestampSchema } from '@/core/schemas/common';
+import { normalizeDigits } from '@/core/text';
+import { lightFormat } from 'date-fns/lightFormat';
+import { ar } from 'date-fns/locale/ar';
+import { enUS } from 'date-fns/locale/en-US';
+import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
+import memoize from 'lodash/memoize';
+import uniq from 'lodash/uniq';
+
+import { CellError, type CellParser } from '../row';
+import type { DateOrder } from '../types';
+
+const MIN_YEAR = 1990;
+const MAX_CLOCK_SKEW_MS = 10 * 60 * 1000;
+/** date-fns formats for text whose separators were replaced with spaces. */
+const UNAMBIGUOUS_FORMATS = [
+  'yyyy M d',
+  'do MMMM yyyy',
+  'do MMMM yy',
+  'MMMM do yyyy',
+  'EEEE do MMMM yyyy',
+  'EEEE MMMM do yyyy',
+];
+const FORMATS_BY_ORDER = { dmy: ['d M yyyy', 'd M yy'], mdy: ['M d yyyy', 'M d yy'] };
+const TIME_SUFFIX =
+  /[T ](?<hour>\d\d?)(?<rest>(:\d\d){1,2}(\.\d+)?) ?(?<period>[AP]M|[صم])? ?(?<utc>Z|UTC|GMT)?(?<offset>[+-]\d\d(:?\d\d)?)?$/;
+
+/**
+ * Returns a parser that gives a past date or time as ISO 8601 UTC.
+ * Text without a UTC offset is read in the time zone of the process.
+ */
+export function createTimestampParser(now: Date, dateOrder?: DateOrder): CellParser<string> {
+  const orderedFormats = dateOrder ? FORMATS_BY_ORDER[dateOrder] : Object.values(FORMATS_BY_ORDER);
+  const formats = [...UNAMBIGUOUS_FORMATS, ...orderedFormats.flat()];
+  // Trying every format is slow, and a file holds few distinct days.
+  const readDay = memoize((text: string) => parseDay(text, formats));
+
+  function parseSpelledDate(cellText: string): Date {
+    const text = normalizeDigits(cellText).replace(/\s+/g, ' ').toUpperCase();
+    const time = TIME_SUFFIX.exec(text);
+    return parseISO(readDay(text.slice(0, time?.index)) + formatTime(time?.groups));
+  }
+
+  return (cell) => {
+    const isTimestamp = timestampSchema.safeParse(cell).success;
+    const date = isTimestamp ? new Date(cell) : parseSpelledDate(String(cell));
+    if (Number.isNaN(date.getTime())) throw new CellError('must have a valid time, such as 14:30');
+    if (date.getTime() > now.getTime() + MAX_CLOCK_SKEW_MS) {
+      throw new CellError(
+        'is in the future. Check the date, or add the UTC offset, as in 2026-03-25 14:30+03:00',
+      );
+    }
+    return date.toISOString();
+  };
+}
+
+/** Returns the one day that `text` can mean in `formats`, as yyyy-MM-dd. */
+function parseDay(text: string, formats: string[]): string {
+  const spacedText = text
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
+    .replace(/[-/.,، ]+/g, ' ')
+    .trim();
+  const days = uniq(
+    formats
+      .flatMap((format) =>
+        [enUS, ar].map((locale) => parse(spacedText, format, new Date(), { locale })),
+      )
+      .filter((date) => date.getFullYear() >= MIN_YEAR)
+      .map((date) => lightFormat(date, 'yyyy-MM-dd')),
+  );
+  const [day] = days;
+  if (!day) throw new CellError('must be a Gregorian date, such as 2026-03-25 or 2026-03-25 14:30');
+  if (days.length > 1) {
+    throw new CellError(
+      `is ambiguous. Write ${days.join(' or ')}, or pass --date-order dmy or mdy`,
+    );
+  }
+  return day;
+}
+
+/** Returns the groups of TIME_SUFFIX as the time part of an ISO 8601 string. */
+function formatTime(groups: Record<string, string | undefined> | undefined): string {
+  if (!groups) return '';
+  const { hour, rest, period, utc, offset } = groups;
+  const isAfternoon = period === 'PM' || period === 'م';
+  const hourOfDay = period ? (Number(hour) % 12) + (isAfternoon ? 12 : 0) : Number(hour);
+  return `T${String(hourOfDay).padStart(2, '0')}${rest}${offset ?? (utc ? 'Z' : '')}`;
+}
