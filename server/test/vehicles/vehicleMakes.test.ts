@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-
 import { normalizeKey } from '@/core/text';
 import { createVehicleResolver, listNameKeys } from '@/core/vehicleResolver';
 import { z } from 'zod';
@@ -78,7 +77,7 @@ describe('the bundled list of makes and models', () => {
     ['Hyundai', 'Avante', 'hyundai/elantra'],
     ['Kia', 'Forte', 'kia/cerato'],
     ['BMW', '528i', 'bmw/5-series'],
-    ['مازدا', '٦', 'mazda/mazda6'],
+    ['مازدا', '٦', 'mazda/6'],
     ['Citroen', 'C-Elysee', 'citroen/c-elysee'],
   ]) {
     it(`resolves ${make} ${model} to ${expectedKey}`, () => {
