@@ -4,6 +4,10 @@ import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { Logger } from 'pino';
 
+import { getStorageFailure } from '../db/storageFailure';
+
+const BUSY_RETRY_AFTER_SECONDS = 5;
+
 const STATUS_BY_CODE: Record<ErrorCode, ContentfulStatusCode> = {
   unauthorized: 401,
   forbidden: 403,
@@ -49,6 +53,12 @@ function toHttpError(error: Error): HttpError {
   if (error instanceof HTTPException && error.status < 500) {
     return new HttpError('invalid_input', error.message);
   }
+  const failure = getStorageFailure(error);
+  if (failure) {
+    const retryAfterSeconds =
+      failure.code === 'database_busy' ? BUSY_RETRY_AFTER_SECONDS : undefined;
+    return new HttpError(failure.code, failure.message, { retryAfterSeconds });
+  }
   return new HttpError('internal_error', 'Internal server error');
 }
 
@@ -60,6 +70,7 @@ export function createErrorHandler(logger: Logger): ErrorHandler {
       const frames = error.stack?.split('\n').filter((line) => line.startsWith('    at '));
       logger.error({ type: error.name, frames }, 'request failed');
     }
+    if (code === 'storage_full') logger.error(message);
     if (options.retryAfterSeconds) c.header('Retry-After', String(options.retryAfterSeconds));
     const body: ErrorResponse = { error: { code, message }, ...options.details };
     return c.json(body, STATUS_BY_CODE[code]);
