@@ -5,7 +5,7 @@ import type { Dependencies } from '../dependencies';
 import { getAnalyser } from './analysis/analyser';
 import { listHeadConcepts } from './analysis/headPhrase';
 import { computeFingerprint } from './fingerprint';
-import { createIndexWriter } from './indexWriter';
+import { createIndexWriter } from './storage/indexWriter';
 
 const BATCH_PART_COUNT = 2000;
 

@@ -2,26 +2,13 @@ import type { VehicleMake } from '@/core/schemas/vehicles';
 import memoize from 'lodash/memoize';
 
 import { readDictionary, type Concept } from './dictionaryFiles';
-import { createLexicon, type Lexicon, type WordForms } from './lexicon';
-import { isArabic, splitWords } from './tokenizer';
-import { listNamedMakeIds, selectVehicles, type VehicleName } from './vehicleNames';
+import { createLexicon, type Lexicon } from './lexicon';
+import { isArabicPhrase, type Phrase, type Word } from './phrase';
+import { splitWords } from './tokenizer';
+import { toConceptToken } from './tokens';
+import { listNamedMakeIds, selectVehicles } from './vehicleNames';
 
 const MAX_PHRASE_WORD_COUNT = 4;
-
-export interface Word extends WordForms {
-  /** As written. */
-  text: string;
-  /** `[start, end)` in the analysed text, in UTF-16 code units. */
-  start: number;
-  end: number;
-}
-
-/** A term, a vehicle's name, or one unlisted word. An ambiguous phrase has several meanings. */
-export interface Phrase {
-  words: Word[];
-  concepts: Concept[];
-  vehicles: VehicleName[];
-}
 
 /** Reads both the names of parts and queries. */
 export interface Analyser {
@@ -29,6 +16,8 @@ export interface Analyser {
   listWords(text: string): Word[];
   /** Returns phrases that cover each word of `text` once, in text order. */
   listPhrases(text: string): Phrase[];
+  /** Returns the tokens that every part of `concept` has, whatever its names. */
+  listImpliedTokens(concept: Concept): string[];
 }
 
 interface PhraseCandidate extends Phrase {
@@ -47,58 +36,71 @@ function getTieRank(candidate: PhraseCandidate): number {
   return isArabicPhrase(candidate) ? candidate.wordIndex : -candidate.wordIndex;
 }
 
-export function isArabicPhrase(phrase: Phrase): boolean {
-  return phrase.words.some((word) => isArabic(word.normalized));
-}
-
 function createAnalyser(makes: VehicleMake[]): Analyser {
   const lexicon = createLexicon(readDictionary(), makes);
 
   function listWords(text: string): Word[] {
     return splitWords(text)
-      .map(({ text, start }) => {
-        const { normalized, stem, synonymKey, isTermWord } = lexicon.getWordForms(text);
-        return { text, start, end: start + text.length, normalized, stem, synonymKey, isTermWord };
-      })
-      .filter((word) => word.normalized !== '');
+      .map(({ text, start }) => ({
+        text,
+        start,
+        end: start + text.length,
+        forms: lexicon.getWordForms(text),
+      }))
+      .filter((word) => word.forms.normalized !== '');
   }
 
+  /** Returns every term and vehicle name of two words or more, overlapping ones included. */
   function listCandidates(textWords: Word[]): PhraseCandidate[] {
+    const textForms = textWords.map((word) => word.forms);
     const candidates: PhraseCandidate[] = [];
     for (const wordIndex of textWords.keys()) {
-      const maxWordCount = Math.min(MAX_PHRASE_WORD_COUNT, textWords.length - wordIndex);
-      for (let wordCount = 1; wordCount <= maxWordCount; wordCount++) {
-        const words = textWords.slice(wordIndex, wordIndex + wordCount);
-        const concepts = lexicon.findConcepts(words);
-        const vehicles = lexicon.findVehicles(words);
-        if (wordCount === 1 || concepts.length > 0 || vehicles.length > 0) {
-          candidates.push({ words, concepts, vehicles, wordIndex });
-        }
+      const maxEndIndex = Math.min(wordIndex + MAX_PHRASE_WORD_COUNT, textWords.length);
+      for (let endIndex = wordIndex + 2; endIndex <= maxEndIndex; endIndex++) {
+        const forms = textForms.slice(wordIndex, endIndex);
+        const concepts = lexicon.findConcepts(forms);
+        const vehicles = lexicon.findVehicles(forms);
+        if (concepts.length === 0 && vehicles.length === 0) continue;
+        const words = textWords.slice(wordIndex, endIndex);
+        candidates.push({ words, concepts, vehicles, wordIndex });
       }
     }
     return candidates;
   }
 
-  function listPhrases(text: string): Phrase[] {
-    const coveredWords = new Set<Word>();
-    const phrases: PhraseCandidate[] = [];
-    for (const candidate of listCandidates(listWords(text)).sort(compareCandidates)) {
-      if (candidate.words.some((word) => coveredWords.has(word))) continue;
-      for (const word of candidate.words) coveredWords.add(word);
-      phrases.push(candidate);
+  function groupWords(words: Word[]): Phrase[] {
+    const phrasesByWord = new Map<Word, Phrase>();
+    for (const candidate of listCandidates(words).sort(compareCandidates)) {
+      if (candidate.words.some((word) => phrasesByWord.has(word))) continue;
+      for (const word of candidate.words) phrasesByWord.set(word, candidate);
     }
-    const makeIds = listNamedMakeIds(phrases.flatMap((phrase) => phrase.vehicles));
-    return phrases
-      .sort((first, second) => first.wordIndex - second.wordIndex)
-      .map(({ words, concepts, vehicles }) => ({
-        words,
-        concepts,
-        vehicles: selectVehicles(vehicles, makeIds),
-      }));
+    return words
+      .map((word) => phrasesByWord.get(word) ?? toSingleWordPhrase(word))
+      .filter((phrase, index) => phrase.words[0] === words[index]);
   }
 
-  return { lexicon, listWords, listPhrases };
+  function toSingleWordPhrase(word: Word): Phrase {
+    const { forms } = word;
+    return { words: [word], concepts: forms.concepts, vehicles: lexicon.findVehicles([forms]) };
+  }
+
+  function listPhrases(text: string): Phrase[] {
+    const phrases = groupWords(listWords(text));
+    const makeIds = listNamedMakeIds(phrases);
+    return phrases.map(({ words, concepts, vehicles }) => ({
+      words,
+      concepts,
+      vehicles: selectVehicles(vehicles, makeIds),
+    }));
+  }
+
+  const listImpliedTokens = memoize((concept: Concept): string[] => [
+    ...[concept.id, ...concept.parentIds].map(toConceptToken),
+    ...listWords(concept.keywords).map((word) => word.forms.token),
+  ]);
+
+  return { lexicon, listWords, listPhrases, listImpliedTokens };
 }
 
-/** Builds the analyser once per process for each distinct list of makes. */
-export const getAnalyser = memoize(createAnalyser, (makes) => JSON.stringify(makes));
+/** Builds the analyser once per process for each list of makes. */
+export const getAnalyser = memoize(createAnalyser);

@@ -5,18 +5,23 @@ import uniqBy from 'lodash/uniqBy';
 import type { Concept, Dictionary, Term } from './dictionaryFiles';
 import { createStemmer } from './stemmer';
 import { listNormalizedWords, normalizeWord, splitWords } from './tokenizer';
+import { toWordToken } from './tokens';
 import { indexVehicleNames, listVehicleSpellings, type VehicleName } from './vehicleNames';
 
 /** Bounds the memory that the words of arbitrary queries can take. */
-const MAX_CACHED_FORM_COUNT = 50_000;
+const MAX_CACHED_FORM_COUNT = 20_000;
 
 export interface WordForms {
   normalized: string;
   stem: string;
-  /** Shared by the word's synonyms: the ids of the concepts that it names alone, else its stem. */
-  synonymKey: string;
+  /** The index token, which the word shares with its inflections and synonyms. */
+  token: string;
+  /** What the word names by itself. */
+  concepts: Concept[];
   /** Whether the word occurs in a term of the dictionary. */
   isTermWord: boolean;
+  /** Whether the name of a make or model starts with the word. */
+  isVehiclePrefix: boolean;
 }
 
 /** The words, terms and vehicle names that the analyser knows. */
@@ -27,6 +32,8 @@ export interface Lexicon {
   /** Returns the meanings of a term as it is listed, or made of synonyms in any order. */
   findConcepts(words: WordForms[]): Concept[];
   findVehicles(words: WordForms[]): VehicleName[];
+  /** Returns the term that `word` is without its spaces: "oil filter" for "oilfilter". */
+  findJoinedTerm(word: WordForms): string | undefined;
 }
 
 function indexConcepts(terms: Term[], getKey: (text: string) => string): Map<string, Concept[]> {
@@ -36,14 +43,18 @@ function indexConcepts(terms: Term[], getKey: (text: string) => string): Map<str
   );
 }
 
-function indexSpellings(texts: string[]): Map<string, string> {
-  const words = texts.flatMap(splitWords).map((word) => word.text);
-  return new Map(uniqBy(words, normalizeWord).map((word) => [normalizeWord(word), word]));
+/** The first text of each key wins. */
+function indexTexts(texts: string[], getKey: (text: string) => string): Map<string, string> {
+  return new Map(uniqBy(texts, getKey).map((text) => [getKey(text), text]));
 }
 
 function getUnorderedKey(words: WordForms[]): string {
-  const synonymKeys = words.map((word) => word.synonymKey);
-  return synonymKeys.sort().join(' ');
+  const tokens = words.map((word) => word.token);
+  return tokens.sort().join(' ');
+}
+
+function listPrefixes(text: string): string[] {
+  return Array.from(text, (_, index) => text.slice(0, index + 1));
 }
 
 export function createLexicon({ terms, plurals }: Dictionary, makes: VehicleMake[]): Lexicon {
@@ -51,6 +62,7 @@ export function createLexicon({ terms, plurals }: Dictionary, makes: VehicleMake
   const vehicleTexts = makes
     .flatMap((make) => [make, ...make.models])
     .flatMap(listVehicleSpellings);
+  const listedWords = [...termTexts, ...vehicleTexts].flatMap(splitWords).map((word) => word.text);
   const getStem = createStemmer({
     termWords: termTexts.flatMap(listNormalizedWords),
     vehicleWords: vehicleTexts.flatMap(listNormalizedWords),
@@ -58,26 +70,43 @@ export function createLexicon({ terms, plurals }: Dictionary, makes: VehicleMake
   });
   const formsByWord = new Map<string, WordForms>();
   const termStems = new Set(termTexts.flatMap(listStems));
+  // Spaces are not part of the key, so that RAV 4 is RAV4 and لاند كروزر is لاندكروزر.
+  const vehiclesByStems = indexVehicleNames(makes, (text) => listStems(text).join(''));
+  const vehiclePrefixes = new Set([...vehiclesByStems.keys()].flatMap(listPrefixes));
+  const termsByJoinedStem = indexTexts(termTexts, getJoinedStem);
+  const conceptsByJoinedStem = indexConcepts(terms, getJoinedStem);
   const conceptsByStems = indexConcepts(terms, (text) => listStems(text).join(' '));
   const conceptsBySynonyms = indexConcepts(terms, (text) =>
     getUnorderedKey(splitWords(text).map((word) => getWordForms(word.text))),
   );
-  // Spaces are not part of the key, so that RAV 4 is RAV4 and لاند كروزر is لاندكروزر.
-  const vehiclesByStems = indexVehicleNames(makes, (text) => listStems(text).join(''));
 
   function listStems(text: string): string[] {
     return listNormalizedWords(text).map(getStem);
   }
 
+  function getJoinedStem(text: string): string {
+    return getStem(normalizeWord(text));
+  }
+
+  function computeWordForms(word: string): WordForms {
+    const normalized = normalizeWord(word);
+    const stem = getStem(normalized);
+    const concepts = conceptsByJoinedStem.get(stem) ?? [];
+    return {
+      normalized,
+      stem,
+      token: toWordToken(stem, concepts),
+      concepts,
+      isTermWord: termStems.has(stem),
+      isVehiclePrefix: vehiclePrefixes.has(stem),
+    };
+  }
+
   function getWordForms(word: string): WordForms {
     const cachedForms = formsByWord.get(word);
     if (cachedForms) return cachedForms;
-    const normalized = normalizeWord(word);
-    const stem = getStem(normalized);
-    const conceptIds = conceptsByStems.get(stem)?.map((concept) => concept.id);
-    const synonymKey = conceptIds?.sort().join('+') ?? stem;
-    const forms = { normalized, stem, synonymKey, isTermWord: termStems.has(stem) };
     if (formsByWord.size >= MAX_CACHED_FORM_COUNT) formsByWord.clear();
+    const forms = computeWordForms(word);
     formsByWord.set(word, forms);
     return forms;
   }
@@ -88,10 +117,16 @@ export function createLexicon({ terms, plurals }: Dictionary, makes: VehicleMake
     return listedConcepts ?? conceptsBySynonyms.get(getUnorderedKey(words)) ?? [];
   }
 
+  function findVehicles(words: WordForms[]): VehicleName[] {
+    if (!words[0]?.isVehiclePrefix) return [];
+    return vehiclesByStems.get(words.map((word) => word.stem).join('')) ?? [];
+  }
+
   return {
-    spellings: indexSpellings([...termTexts, ...vehicleTexts]),
+    spellings: indexTexts(listedWords, normalizeWord),
     getWordForms,
     findConcepts,
-    findVehicles: (words) => vehiclesByStems.get(words.map((word) => word.stem).join('')) ?? [],
+    findVehicles,
+    findJoinedTerm: (word) => (word.isTermWord ? undefined : termsByJoinedStem.get(word.stem)),
   };
 }

@@ -3,8 +3,8 @@ import type { SearchMode } from '@/core/schemas/search';
 
 /** Mercedes-Benz numbers are an A and ten digits, and are often written without the A. */
 const MERCEDES_PREFIX = /^A(?=\d{10})/;
-/** A key is part of a page cursor, whose length is limited. */
-const MAX_KEY_LENGTH = 150;
+/** Keeps barcodes out of the key ranges that the prefix of an OE number or SKU scans. */
+const BARCODE_KEY_PREFIX = '#';
 
 export type NumberKind = Exclude<SearchMode, 'name'>;
 
@@ -22,7 +22,7 @@ interface NumberEntry {
 }
 
 function foldNumber(partNumber: string): string {
-  return normalizePartNumber(partNumber).replaceAll('O', '0').slice(0, MAX_KEY_LENGTH);
+  return normalizePartNumber(partNumber).replaceAll('O', '0');
 }
 
 /** Returns the key by which an OE number or SKU is looked up. */
@@ -32,7 +32,8 @@ export function getNumberKey(partNumber: string): string {
 
 /** Returns the GTIN-14 form, which UPC-A and EAN-13 share, or '' when `text` is no barcode. */
 export function getBarcodeKey(text: string): string {
-  return getBarcodeError(text) ? '' : normalizePartNumber(text).padStart(MAX_BARCODE_LENGTH, '0');
+  if (getBarcodeError(text)) return '';
+  return BARCODE_KEY_PREFIX + normalizePartNumber(text).padStart(MAX_BARCODE_LENGTH, '0');
 }
 
 /** The key with the Mercedes A serves prefixes that are too short to be recognised as such. */

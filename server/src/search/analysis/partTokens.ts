@@ -2,14 +2,21 @@ import type { CompatibilityRule } from '@/core/compatibility';
 import type { Category } from '@/core/schemas/parts';
 import { MIN_MODEL_YEAR } from '@/core/schemas/vehicles';
 import { normalizeDigits } from '@/core/text';
-import memoize from 'lodash/memoize';
+import flatMap from 'lodash/flatMap';
 import range from 'lodash/range';
 
-import type { Analyser, Phrase, Word } from './analyser';
+import type { Analyser } from './analyser';
 import type { Concept } from './dictionaryFiles';
 import { listHeadConcepts } from './headPhrase';
 import {
+  isArabicPhrase,
+  isRecognised,
   listVehicleKeys,
+  listWordTokens,
+  type Phrase,
+  type Word,
+} from './phrase';
+import {
   toCategoryToken,
   toCompatibilityToken,
   toConceptToken,
@@ -21,9 +28,9 @@ import { listNamedMakeIds } from './vehicleNames';
 
 /** Bounds the tokens of an open-ended Compatibility row. */
 const MAX_INDEXED_YEAR = 2100;
-const YEAR_RANGE = /\b((?:19|20)\d\d) ?[-–~/] ?((?:19|20)?\d\d)\b/g;
+const YEAR_RANGE = /\b((?:19|20)\d\d) ?(?:[-–~/]|to|[اإ]ل[ىي]) ?((?:19|20)?\d\d)\b/g;
 
-export type IndexedRule = Omit<CompatibilityRule, 'vinPattern'>;
+type IndexedRule = Omit<CompatibilityRule, 'vinPattern'>;
 
 interface IndexedPart {
   nameAr: string | null;
@@ -44,18 +51,19 @@ function listYears(yearFrom: number, yearTo: number): number[] {
 
 /** Reads 2012-2017 and 2012-17 as if each year were written out. */
 function listYearRangeTokens(name: string): string[] {
-  return [...normalizeDigits(name).matchAll(YEAR_RANGE)]
-    .flatMap(([, from = '', to = '']) => listYears(Number(from), Number(to.padStart(4, from))))
-    .map((year) => toWordToken({ synonymKey: String(year) }));
+  return flatMap([...normalizeDigits(name).matchAll(YEAR_RANGE)], ([, from = '', to = '']) =>
+    listYears(Number(from), Number(to.padStart(4, from))),
+  ).map((year) => toWordToken(String(year)));
 }
 
 function listRuleTokens({ modelKey, yearFrom, yearTo }: IndexedRule): string[] {
   const makeId = modelKey.slice(0, modelKey.indexOf('/'));
-  const tokens = [toCompatibilityToken(makeId), toCompatibilityToken(modelKey)];
-  for (const year of listYears(yearFrom, yearTo)) {
-    tokens.push(toCompatibilityToken(year), toCompatibilityToken(modelKey, year));
-  }
-  return tokens;
+  const yearTokens = flatMap(listYears(yearFrom, yearTo), (year) => [
+    toCompatibilityToken(year),
+    toCompatibilityToken(makeId, year),
+    toCompatibilityToken(modelKey, year),
+  ]);
+  return [toCompatibilityToken(makeId), toCompatibilityToken(modelKey), ...yearTokens];
 }
 
 /** A mere mention of an ambiguous part term is indexed as a word, not as each of its meanings. */
@@ -64,7 +72,7 @@ function listPhraseTokens(phrase: Phrase): string[] {
     (concept) => concept.kind !== 'part' || phrase.concepts.length === 1,
   );
   return [
-    ...phrase.words.map(toWordToken),
+    ...listWordTokens(phrase),
     ...concepts.map((concept) => toConceptToken(concept.id)),
     ...listVehicleKeys(phrase).map(toVehicleToken),
   ];
@@ -72,38 +80,47 @@ function listPhraseTokens(phrase: Phrase): string[] {
 
 /** A model implies its make unless the name has a make: "fit for Toyota" is not a Honda. */
 function listImpliedMakeTokens(phrases: Phrase[]): string[] {
-  const vehicles = phrases.flatMap((phrase) => phrase.vehicles);
-  if (listNamedMakeIds(vehicles).length > 0) return [];
+  if (listNamedMakeIds(phrases).length > 0) return [];
+  const vehicles = flatMap(phrases, (phrase) => phrase.vehicles);
   return vehicles.map((vehicle) => toVehicleToken(vehicle.makeId));
 }
 
-/** Returns a function that derives the index tokens of a part and its Compatibility rows. */
-export function createPartAnalyser(
-  analyser: Analyser,
-): (part: IndexedPart, rules: IndexedRule[]) => PartAnalysis {
-  const listHeadTokens = memoize((concept: Concept): string[] => {
-    const conceptIds = [concept.id, ...concept.parentIds];
-    return [
-      ...conceptIds.map(toHeadToken),
-      ...conceptIds.map(toConceptToken),
-      ...analyser.listWords(concept.keywords).map(toWordToken),
-    ];
-  });
+/** "spark" says what a spark plug is, but "oil", a part of its own, not what an oil filter is. */
+function listHeadTokens(analyser: Analyser, concept: Concept): string[] {
+  const keywords = analyser.listWords(concept.keywords).map((word) => word.forms);
+  return [
+    ...[concept.id, ...concept.parentIds].map(toConceptToken),
+    ...keywords.filter((word) => word.concepts.length === 0).map((word) => word.token),
+  ].map(toHeadToken);
+}
 
-  return (part, rules) => {
-    const names = [part.nameEn ?? '', part.nameAr ?? ''];
-    const phrasesByName = names.map(analyser.listPhrases);
-    const phrases = [...phrasesByName.flat(), ...analyser.listPhrases(part.brand ?? '')];
-    const tokenLists = [
-      ...phrases.map(listPhraseTokens),
-      ...listHeadConcepts(phrasesByName).map(listHeadTokens),
-      ...phrasesByName.map(listImpliedMakeTokens),
-      ...names.map(listYearRangeTokens),
-      ...rules.map(listRuleTokens),
-    ];
-    return {
-      tokens: new Set([toCategoryToken(part.category)].concat(...tokenLists)),
-      words: phrases.flatMap((phrase) => phrase.words),
-    };
+/** An Arabic name starts with its head noun, also when the dictionary lacks that noun. */
+function listUnlistedHeadTokens([firstPhrase]: Phrase[]): string[] {
+  if (!firstPhrase || isRecognised(firstPhrase) || !isArabicPhrase(firstPhrase)) return [];
+  return listWordTokens(firstPhrase).map(toHeadToken);
+}
+
+/** Derives the index tokens of a part and its Compatibility rows. */
+export function analysePart(
+  analyser: Analyser,
+  part: IndexedPart,
+  rules: IndexedRule[],
+): PartAnalysis {
+  const names = [part.nameEn ?? '', part.nameAr ?? ''];
+  const phrasesByName = names.map(analyser.listPhrases);
+  const phrases = analyser.listPhrases(part.brand ?? '').concat(...phrasesByName);
+  const headConcepts = listHeadConcepts(phrasesByName);
+  const tokenLists = [
+    ...phrases.map(listPhraseTokens),
+    ...headConcepts.map(analyser.listImpliedTokens),
+    ...headConcepts.map((concept) => listHeadTokens(analyser, concept)),
+    ...phrasesByName.map(listUnlistedHeadTokens),
+    ...phrasesByName.map(listImpliedMakeTokens),
+    ...names.map(listYearRangeTokens),
+    ...rules.map(listRuleTokens),
+  ];
+  return {
+    tokens: new Set([toCategoryToken(part.category)].concat(...tokenLists)),
+    words: flatMap(phrases, (phrase) => phrase.words),
   };
 }

@@ -4,10 +4,11 @@ const ARABIC_LETTER = String.raw`(?=\p{L})\p{Script_Extensions=Arabic}`;
 const OTHER_LETTER_OR_DIGIT = String.raw`(?!\p{Script_Extensions=Arabic})\p{L}|\p{N}`;
 const MARK_OR_INVISIBLE = String.raw`[\p{M}\p{Cf}]`;
 const DECIMAL_POINT = String.raw`(?<=\p{N})\.(?=\p{N})`;
+const SLASHED_ABBREVIATION = String.raw`[A-Za-z]/[A-Za-z]\b`;
 
-/** A word ends where Arabic letters meet digits or another script, as in النتراAD. */
+/** A/C is one word. A word ends where Arabic letters meet digits or another script, as in النتراAD. */
 const WORD = new RegExp(
-  `${ARABIC_LETTER}(?:${ARABIC_LETTER}|${MARK_OR_INVISIBLE})*|` +
+  `${SLASHED_ABBREVIATION}|${ARABIC_LETTER}(?:${ARABIC_LETTER}|${MARK_OR_INVISIBLE})*|` +
     `(?:${OTHER_LETTER_OR_DIGIT})(?:${OTHER_LETTER_OR_DIGIT}|${MARK_OR_INVISIBLE}|${DECIMAL_POINT})*`,
   'gu',
 );

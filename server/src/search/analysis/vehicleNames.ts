@@ -1,4 +1,5 @@
 import type { VehicleMake, VehicleModel } from '@/core/schemas/vehicles';
+import flatMap from 'lodash/flatMap';
 
 import { isYear } from './tokenizer';
 
@@ -41,6 +42,8 @@ export function selectVehicles(vehicles: VehicleName[], namedMakeIds: string[]):
   return vehicles.filter((vehicle) => !vehicle.requiresMake);
 }
 
-export function listNamedMakeIds(vehicles: VehicleName[]): string[] {
-  return vehicles.filter((vehicle) => vehicle.modelKey === null).map((vehicle) => vehicle.makeId);
+export function listNamedMakeIds(phrases: { vehicles: VehicleName[] }[]): string[] {
+  return flatMap(phrases, (phrase) => phrase.vehicles)
+    .filter((vehicle) => vehicle.modelKey === null)
+    .map((vehicle) => vehicle.makeId);
 }

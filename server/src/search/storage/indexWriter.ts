@@ -1,8 +1,8 @@
-import type { Database } from '../db/database';
-import { createPartRepository, type PartRow } from '../parts/repository';
-import type { Analyser } from './analysis/analyser';
-import { listNumberEntries } from './analysis/numberKeys';
-import { createPartAnalyser } from './analysis/partTokens';
+import type { Database } from '../../db/database';
+import { createPartRepository, type PartRow } from '../../parts/repository';
+import type { Analyser } from '../analysis/analyser';
+import { listNumberEntries } from '../analysis/numberKeys';
+import { analysePart } from '../analysis/partTokens';
 
 /** Returns a function that replaces the index rows of `partRowIds`, given in ascending order. */
 export function createIndexWriter(
@@ -11,7 +11,6 @@ export function createIndexWriter(
 ): (partRowIds: number[]) => void {
   const client = catalogue.$client;
   const repository = createPartRepository(catalogue);
-  const analysePart = createPartAnalyser(analyser);
   const tokenDeletion = client.prepare('DELETE FROM search_tokens WHERE rowid = ?');
   const tokenInsertion = client.prepare('INSERT INTO search_tokens (rowid, tokens) VALUES (?, ?)');
   const wordInsertion = client.prepare('INSERT OR IGNORE INTO search_words VALUES (?, ?)');
@@ -24,9 +23,9 @@ export function createIndexWriter(
     const rulesByPart = repository.groupRules(parts.map((part) => part.rowId));
     const spellings = new Map<string, string>();
     for (const part of parts) {
-      const { tokens, words } = analysePart(part, rulesByPart[part.rowId] ?? []);
+      const { tokens, words } = analysePart(analyser, part, rulesByPart[part.rowId] ?? []);
       tokenInsertion.run(part.rowId, [...tokens].join(' '));
-      for (const word of words) spellings.set(word.normalized, word.text);
+      for (const word of words) spellings.set(word.forms.normalized, word.text);
     }
     // A word outlives its last part. That is harmless: search checks each suggestion for matches.
     for (const [normalized, spelling] of spellings) wordInsertion.run(normalized, spelling);

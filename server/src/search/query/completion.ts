@@ -1,0 +1,54 @@
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
+
+import { hasMatchingPart, type QueryContext } from './context';
+import { parseReading, type Reading } from './reading';
+import { isRecognised, type Word } from '../analysis/phrase';
+import { removeArticle } from '../analysis/stemmer';
+
+/** Longer text is pasted, not typed, and each of its completions is costly to try. */
+const MAX_COMPLETED_WORD_COUNT = 10;
+const MAX_READING_COUNT = 24;
+
+/** A word that names a part or a position is complete: سير is not the start of سيراتو. */
+export function listCompletions({ vocabulary, analyser }: QueryContext, word: Word): string[] {
+  const { normalized, concepts } = word.forms;
+  if (concepts.some((concept) => concept.kind === 'part' || concept.oppositeId)) return [];
+  const completions = uniq([normalized, removeArticle(normalized)]).flatMap(
+    vocabulary.listWordsWithPrefix,
+  );
+  return uniqBy(completions, (completion) => analyser.lexicon.getWordForms(completion).stem);
+}
+
+/**
+ * Returns the readings of `text` as typed and with its last word completed, the best first.
+ * The first reading has a matching part. Returns none when no reading has.
+ */
+export function findReadings(context: QueryContext, text: string): Reading[] {
+  const { analyser } = context;
+  const typedReading = parseReading(analyser, text);
+  const lastPhrase = typedReading.phrases.at(-1);
+  if (lastPhrase && isRecognised(lastPhrase) && hasMatchingPart(context, typedReading)) {
+    return [typedReading];
+  }
+  const completedReadings = listCompletedTexts(context, text).map((completedText) =>
+    parseReading(analyser, completedText),
+  );
+  const readings = sortByPhraseCount([typedReading, ...completedReadings]);
+  const firstIndex = readings.findIndex((reading) => hasMatchingPart(context, reading));
+  return firstIndex === -1 ? [] : readings.slice(firstIndex, firstIndex + MAX_READING_COUNT);
+}
+
+/** A completion that finishes a term, as "filter" does after "oil", leaves fewer phrases. */
+function sortByPhraseCount(readings: Reading[]): Reading[] {
+  return sortBy(readings, (reading) => reading.phrases.length);
+}
+
+function listCompletedTexts(context: QueryContext, text: string): string[] {
+  const words = context.analyser.listWords(text);
+  const lastWord = words.at(-1);
+  if (!lastWord || words.length > MAX_COMPLETED_WORD_COUNT) return [];
+  const precedingText = text.slice(0, lastWord.start);
+  return listCompletions(context, lastWord).map((completion) => precedingText + completion);
+}

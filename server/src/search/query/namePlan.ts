@@ -1,0 +1,72 @@
+import type { VehicleIdentity } from '@/core/compatibility';
+import minBy from 'lodash/minBy';
+
+import { findReadings } from './completion';
+import type { QueryContext } from './context';
+import { listPhraseTexts, omitPhrases } from './omission';
+import { planEmbeddedNumber, planExactNumber, planNumberPrefix } from './pastedNumber';
+import { rankReadings } from './ranking';
+import { parseReading, type Reading } from './reading';
+import type { SearchPlan } from './searchPlan';
+import { listCorrectedTexts, restoreSpelling, separateJoinedTerms } from './spelling';
+import { listMeaningTokens, listWordTokens } from '../analysis/phrase';
+
+const MAX_OMISSION_ATTEMPT_COUNT = 3;
+
+function listHighlightTokens(readings: Reading[]): Set<string> {
+  const phrases = readings.flatMap((reading) => reading.phrases);
+  return new Set([...phrases.flatMap(listMeaningTokens), ...phrases.flatMap(listWordTokens)]);
+}
+
+/** Plans a Name search with the smallest change to the normalised `query` that finds a part. */
+export function planNameSearch(
+  context: QueryContext,
+  query: string,
+  vehicle: VehicleIdentity | null,
+): SearchPlan | undefined {
+  const { analyser } = context;
+  const typedText = separateJoinedTerms(context, query);
+
+  function createPlan(text: string, readings: Reading[]): SearchPlan {
+    return {
+      tiers: rankReadings(analyser, readings, vehicle),
+      highlightTokens: listHighlightTokens(readings),
+      correctedQuery: text === query ? undefined : restoreSpelling(context, text),
+    };
+  }
+
+  function planAllWords(texts: string[]): SearchPlan | undefined {
+    for (const text of texts) {
+      const readings = findReadings(context, text);
+      if (readings.length > 0) return createPlan(text, readings);
+    }
+    return undefined;
+  }
+
+  function planFewerWords(text: string): SearchPlan | undefined {
+    const reading = omitPhrases(context, parseReading(analyser, text));
+    if (!reading) return undefined;
+    const omittedWords = listPhraseTexts(context, text, reading.omittedPhrases);
+    return { ...createPlan(text, [reading]), omittedWords };
+  }
+
+  /** When words must be omitted, a correction is used only if it saves one of them. */
+  function planChangedText(): SearchPlan | undefined {
+    const correctedTexts = listCorrectedTexts(context, typedText);
+    return (
+      planAllWords(correctedTexts) ??
+      minBy(
+        [typedText, ...correctedTexts.slice(0, MAX_OMISSION_ATTEMPT_COUNT)].map(planFewerWords),
+        (plan) => plan?.omittedWords?.length,
+      )
+    );
+  }
+
+  return (
+    planExactNumber(context, query) ??
+    planAllWords([typedText]) ??
+    planNumberPrefix(context, query) ??
+    planEmbeddedNumber(context, query) ??
+    planChangedText()
+  );
+}

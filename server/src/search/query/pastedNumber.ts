@@ -1,0 +1,58 @@
+import type { QueryContext } from './context';
+import { listPhraseTexts } from './omission';
+import { matchReading, parseReading } from './reading';
+import type { SearchPlan } from './searchPlan';
+import { getBarcodeKey, getNumberKey } from '../analysis/numberKeys';
+import { isRecognised } from '../analysis/phrase';
+import type { NumberTier } from '../storage/indexReader';
+
+// Part numbers and barcodes in Name mode.
+
+/** A shorter code, such as H7 or 5W30, is more likely a word of a name. */
+const MIN_NUMBER_LENGTH = 5;
+
+interface ExactNumber {
+  tier: NumberTier;
+  firstPartRowId: number;
+}
+
+function canBeNumber(text: string): boolean {
+  return /\d/.test(text) && getNumberKey(text).length >= MIN_NUMBER_LENGTH;
+}
+
+function findExactNumber({ analyser, index }: QueryContext, text: string): ExactNumber | undefined {
+  if (!canBeNumber(text) || analyser.listPhrases(text).every(isRecognised)) return undefined;
+  for (const key of [getNumberKey(text), getBarcodeKey(text)].filter(Boolean)) {
+    const tier = { key, kind: null };
+    const hit = index.findFirstHit(tier);
+    if (hit?.matchedNumber?.isPartial === false) return { tier, firstPartRowId: hit.partRowId };
+  }
+  return undefined;
+}
+
+export function planExactNumber(context: QueryContext, query: string): SearchPlan | undefined {
+  const exactNumber = findExactNumber(context, query);
+  return exactNumber && { tiers: [exactNumber.tier] };
+}
+
+export function planNumberPrefix({ index }: QueryContext, query: string): SearchPlan | undefined {
+  const tier = { key: getNumberKey(query), kind: null };
+  return canBeNumber(query) && index.findFirstHit(tier) ? { tiers: [tier] } : undefined;
+}
+
+/** Finds a number among other words. Those that its part lacks are reported as omitted. */
+export function planEmbeddedNumber(context: QueryContext, query: string): SearchPlan | undefined {
+  for (const segment of query.split(' ')) {
+    const exactNumber = findExactNumber(context, segment);
+    if (!exactNumber) continue;
+    const otherText = query.replaceAll(segment, '');
+    const reading = parseReading(context.analyser, otherText);
+    const omittedPhrases = reading.phrases.filter((phrase) => {
+      const expression = matchReading({ ...reading, phrases: [phrase] });
+      return !context.index.isMatch(expression, exactNumber.firstPartRowId);
+    });
+    const omittedWords = listPhraseTexts(context, otherText, omittedPhrases);
+    return { tiers: [exactNumber.tier], ...(omittedWords.length > 0 && { omittedWords }) };
+  }
+  return undefined;
+}

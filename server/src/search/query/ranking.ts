@@ -1,0 +1,68 @@
+import type { VehicleIdentity } from '@/core/compatibility';
+import difference from 'lodash/difference';
+import uniq from 'lodash/uniq';
+
+import { matchAll, matchAny, matchExcept, matchToken } from './matchExpression';
+import { matchReading, matchReadingAsHead, type Reading } from './reading';
+import type { Analyser } from '../analysis/analyser';
+import { listWordTokens } from '../analysis/phrase';
+import { toCompatibilityToken } from '../analysis/tokens';
+import { createConfirmationCondition } from '../storage/conditions';
+import type { TokenTier } from '../storage/indexReader';
+
+/** The token finds the Compatibility rows of a model and year. The condition checks the VIN. */
+export function createConfirmedTier(vehicle: VehicleIdentity, expressions: string[]): TokenTier {
+  const vehicleToken = toCompatibilityToken(vehicle.modelKey, vehicle.year);
+  return {
+    expression: matchAll([matchToken(vehicleToken), ...expressions]),
+    condition: createConfirmationCondition(vehicle, true),
+  };
+}
+
+/** Returns the tokens that tell the typed term from its synonyms: دينامو in سير دينامو. */
+function listWordingTokens(analyser: Analyser, { head }: Reading): string[] {
+  if (!head || head.words.length === 1) return [];
+  return difference(listWordTokens(head), head.concepts.flatMap(analyser.listImpliedTokens));
+}
+
+function splitByConfirmation(expression: string, vehicle: VehicleIdentity | null): TokenTier[] {
+  if (!vehicle) return [{ expression }];
+  return [
+    createConfirmedTier(vehicle, [expression]),
+    { expression, condition: createConfirmationCondition(vehicle, false) },
+  ];
+}
+
+function splitByWording(tier: TokenTier, wordingTokens: string[]): TokenTier[] {
+  if (wordingTokens.length === 0) return [tier];
+  const wording = matchAll(wordingTokens.map(matchToken));
+  return [
+    { ...tier, expression: matchAll([tier.expression, wording]) },
+    { ...tier, expression: matchExcept(tier.expression, [wording]) },
+  ];
+}
+
+/**
+ * Returns disjoint tiers in rank order: the part that the best reading names, the parts that the
+ * other readings name, then mere mentions. Within each, parts confirmed for `vehicle` come first,
+ * and within those, parts whose name has the query's wording.
+ */
+export function rankReadings(
+  analyser: Analyser,
+  readings: Reading[],
+  vehicle: VehicleIdentity | null,
+): TokenTier[] {
+  const [bestReading] = readings;
+  if (!bestReading) return [];
+  const wordingTokens = listWordingTokens(analyser, bestReading);
+  // Each expression matches all that the one before it does.
+  const expressions = uniq([
+    matchReadingAsHead(bestReading),
+    matchAny(readings.map(matchReadingAsHead)),
+    matchAny(readings.map(matchReading)),
+  ]);
+  return expressions
+    .map((expression, index) => matchExcept(expression, expressions.slice(0, index).slice(-1)))
+    .flatMap((expression) => splitByConfirmation(expression, vehicle))
+    .flatMap((tier) => splitByWording(tier, wordingTokens));
+}

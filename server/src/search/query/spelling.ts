@@ -1,0 +1,107 @@
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+
+import { listCompletions } from './completion';
+import type { QueryContext } from './context';
+import { matchToken } from './matchExpression';
+import type { Analyser } from '../analysis/analyser';
+import type { Word } from '../analysis/phrase';
+import { removeArticle } from '../analysis/stemmer';
+import { isArabic, isYear } from '../analysis/tokenizer';
+
+const ARABIC_LETTERS = [...'ابتثجحخدذرزسشصضطظعغفقكلمنهويء'];
+const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+/** Shorter words are one edit away from too many others. A word with a digit is never edited. */
+const EDITABLE_WORD = /^\p{L}{3,20}$/u;
+/** A code, such as 04465 or 6pk1257, is never split. */
+const SPLITTABLE_WORD = /^\p{L}{3}.{1,30}$/u;
+const MIN_SPLIT_WORD_LENGTH = 2;
+const MAX_CORRECTED_WORD_COUNT = 3;
+const MAX_CORRECTED_TEXT_COUNT = 12;
+
+/** Returns `text` with each word for which `getReplacement` returns a string replaced by it. */
+function replaceWords(
+  analyser: Analyser,
+  text: string,
+  getReplacement: (word: Word) => string | undefined,
+): string {
+  return analyser
+    .listWords(text)
+    .reduceRight((result, word) => replaceWord(result, word, getReplacement(word)), text);
+}
+
+function replaceWord(text: string, word: Word, replacement = word.text): string {
+  return text.slice(0, word.start) + replacement + text.slice(word.end);
+}
+
+/** Restores the spaces of listed terms, also of those that a part's name has without them. */
+export function separateJoinedTerms({ analyser }: QueryContext, text: string): string {
+  return replaceWords(analyser, text, (word) => analyser.lexicon.findJoinedTerm(word.forms));
+}
+
+/** Undoes normalisation for display: اماميه becomes أمامية, and camry becomes Camry. */
+export function restoreSpelling({ analyser, vocabulary }: QueryContext, text: string): string {
+  return replaceWords(analyser, text, (word) => vocabulary.findSpelling(word.forms.normalized));
+}
+
+/** Returns every string that is one swapped, missing, extra or wrong letter away from `word`. */
+function listEdits(word: string): string[] {
+  if (!EDITABLE_WORD.test(word)) return [];
+  const letters = isArabic(word) ? ARABIC_LETTERS : LATIN_LETTERS;
+  const edits: string[] = [];
+  for (const index of range(word.length + 1)) {
+    const [start, rest] = [word.slice(0, index), word.slice(index)];
+    edits.push(start + rest.charAt(1) + rest.charAt(0) + rest.slice(2), start + rest.slice(1));
+    for (const letter of letters) edits.push(start + letter + rest, start + letter + rest.slice(1));
+  }
+  return edits;
+}
+
+function isKnownWord({ analyser, index }: QueryContext, word: string): boolean {
+  const { isTermWord, stem, token } = analyser.lexicon.getWordForms(word);
+  const isListed = isTermWord || analyser.lexicon.spellings.has(stem) || isYear(stem);
+  return isListed || index.hasMatch(matchToken(token));
+}
+
+/** Returns each way to read `word` as two known words with the space between them missing. */
+function listSplits(context: QueryContext, word: string): string[] {
+  if (!SPLITTABLE_WORD.test(word)) return [];
+  return range(MIN_SPLIT_WORD_LENGTH, word.length - MIN_SPLIT_WORD_LENGTH + 1)
+    .map((index) => [word.slice(0, index), word.slice(index)])
+    .filter((halves) => halves.every((half) => isKnownWord(context, half)))
+    .map((halves) => halves.join(' '));
+}
+
+function listCorrections(context: QueryContext, { forms }: Word): string[] {
+  const { normalized, stem } = forms;
+  // Most words are listed without the Arabic article and without the English plural ending.
+  const bareWord = isArabic(normalized) ? removeArticle(normalized) : stem;
+  return uniq([
+    ...uniq([normalized, bareWord]).map(listEdits).flatMap(context.vocabulary.selectWords),
+    ...listSplits(context, normalized),
+  ]);
+}
+
+/** Returns the ways to correct the unknown words of `text`, the most likely first. */
+export function listCorrectedTexts(context: QueryContext, text: string): string[] {
+  const { analyser } = context;
+  const words = analyser.listWords(text);
+  const unknownWords = words
+    .filter((word) => !isKnownWord(context, word.text))
+    .slice(0, MAX_CORRECTED_WORD_COUNT);
+  let texts = [text];
+  // From the end, so that a replacement does not move the words that are still to be replaced.
+  for (const word of unknownWords.reverse()) {
+    const isUnfinished = word === words.at(-1) && listCompletions(context, word).length > 0;
+    const replacements = [...(isUnfinished ? [word.text] : []), ...listCorrections(context, word)];
+    if (replacements.length === 0) continue;
+    const candidates = texts.flatMap((candidate) =>
+      replacements.map((replacement) => replaceWord(candidate, word, replacement)),
+    );
+    // A correction that forms a term with its neighbours leaves fewer phrases.
+    texts = sortBy(candidates, (candidate) => analyser.listPhrases(candidate).length);
+    texts = texts.slice(0, MAX_CORRECTED_TEXT_COUNT);
+  }
+  return texts.filter((candidate) => candidate !== text);
+}
