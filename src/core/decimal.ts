@@ -2,6 +2,8 @@ import { normalizeDigits, removeInvisibleCharacters } from './text';
 
 export type DecimalResult = { value: number } | { error: 'invalid' | 'ambiguous' };
 
+/** Most numbers are written like this, and have one reading. */
+const PLAIN_DECIMAL = /^\d{1,12}(?:\.(\d\d?))?$/;
 const POINT_DECIMAL = /^(\d*|[1-9]\d{0,2}([, ]\d{3})+)([.٫]\d*)?$/;
 const COMMA_DECIMAL = /^(\d*|[1-9]\d{0,2}([. ]\d{3})+)(,\d*)?$/;
 
@@ -12,6 +14,8 @@ const COMMA_DECIMAL = /^(\d*|[1-9]\d{0,2}([. ]\d{3})+)(,\d*)?$/;
  * `maxDecimals` significant decimals is 'invalid'.
  */
 export function parseDecimal(text: string, maxDecimals: number): DecimalResult {
+  const plainMatch = PLAIN_DECIMAL.exec(text);
+  if (plainMatch && (plainMatch[1]?.length ?? 0) <= maxDecimals) return { value: Number(text) };
   const cleanText = normalizeDigits(removeInvisibleCharacters(text))
     .trim()
     .replace(/[\s٬'’]/g, ' ')

@@ -1,16 +1,17 @@
 import { Command } from 'commander';
 
-import { createImportCommand } from './importCommand';
+import { createImportCommands } from './importCommands';
 import { createTokenCommands } from './tokenCommands';
+import { getStorageFailure } from '../db/storageFailure';
 
 const program = new Command('npm run admin --').description(
   'Operator commands for the data in DATA_DIRECTORY',
 );
-for (const command of [createImportCommand(), ...createTokenCommands()]) {
+for (const command of [...createImportCommands(), ...createTokenCommands()]) {
   program.addCommand(command);
 }
 
 program.parseAsync().catch((error: Error) => {
-  console.error(error.message);
+  console.error((getStorageFailure(error) ?? error).message);
   process.exitCode = 1;
 });

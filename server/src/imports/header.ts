@@ -1,9 +1,9 @@
 import { normalizeKey, normalizeText } from '@/core/text';
 import maxBy from 'lodash/maxBy';
 
+import { assertDecoded } from './csvTables';
 import { HEADER_ALIASES, type Field } from './fields';
-import { assertDecoded, type Table } from './tables';
-import type { ImportFormat, ImportOptions } from './types';
+import type { ImportFormat, ImportOptions, Table } from './types';
 
 const MAX_QUOTED_HEADER_LENGTH = 300;
 
@@ -21,29 +21,36 @@ interface Candidate extends Omit<Header, 'columnIndexes'> {
 }
 
 /** Finds the first row of `tables` that names every required field, or throws with the fix. */
-export function findHeader(tables: Table[], format: ImportFormat, options: ImportOptions): Header {
+export function findHeader(
+  tables: Table[],
+  format: ImportFormat<unknown>,
+  options: ImportOptions,
+): Header {
   assertKnownFields(format, options);
   const candidatesByTable = tables.map((table) => listCandidates(table, format, options));
   const completeCandidates = candidatesByTable.flatMap(
     (candidates) => candidates.find(({ missingGroups }) => missingGroups.length === 0) ?? [],
   );
-  const [candidate] = completeCandidates;
+  const candidate = maxBy(completeCandidates, ({ matches }) => matches.length);
   if (!candidate) {
     tables.flatMap((table) => table.leadingRows).forEach(assertDecoded);
     throw new Error(describeMissingColumns(candidatesByTable.flat(), options));
   }
-  if (completeCandidates.length > 1) {
-    const sheetNames = completeCandidates.map(({ table }) => table.name).join(', ');
-    throw new Error(`Several sheets have these columns: ${sheetNames}. Choose one with --sheet.`);
+  const sheetNames = completeCandidates.flatMap(({ table }) => table.sheetName ?? []);
+  if (sheetNames.length > 1) {
+    throw new Error(`Sheets ${sheetNames.join(', ')} have these columns. Choose one with --sheet.`);
   }
   return { ...candidate, columnIndexes: indexColumns(candidate, options) };
 }
 
-function listFields(format: ImportFormat): Field[] {
+function listFields(format: ImportFormat<unknown>): Field[] {
   return [...format.requiredFields.flat(), ...format.optionalFields];
 }
 
-function assertKnownFields(format: ImportFormat, { columns, values }: ImportOptions): void {
+function assertKnownFields(
+  format: ImportFormat<unknown>,
+  { columns, values }: ImportOptions,
+): void {
   const fields: string[] = listFields(format);
   const unknownField = Object.keys({ ...columns, ...values }).find((key) => !fields.includes(key));
   if (unknownField !== undefined) {
@@ -56,7 +63,11 @@ function normalizeTitle(title: string): string {
   return normalizeKey(normalizeText(title).replace(/(^| )ال/g, ' ')) || title;
 }
 
-function listCandidates(table: Table, format: ImportFormat, options: ImportOptions): Candidate[] {
+function listCandidates(
+  table: Table,
+  format: ImportFormat<unknown>,
+  options: ImportOptions,
+): Candidate[] {
   const { columns = {}, values = {} } = options;
   const fields = listFields(format);
   const mappedGroups = fields.filter((field) => field in columns).map((field) => [field]);

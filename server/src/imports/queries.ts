@@ -1,48 +1,78 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import mapValues from 'lodash/mapValues';
-import omit from 'lodash/omit';
+import { getTableColumns, getTableName } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import difference from 'lodash/difference';
 import snakeCase from 'lodash/snakeCase';
 
 import type { Database } from '../db/database';
 
-export type ColumnName<Table extends SQLiteTable> = keyof Table['$inferSelect'] & string;
+// These statements run once a row. Drizzle's placeholders would double their cost.
 
-function listColumns(table: SQLiteTable, names: string[]): [string, SQLiteColumn][] {
-  return Object.entries(getTableColumns(table)).filter(([name]) => names.includes(name));
+export type ColumnName<Table extends SQLiteTable> = keyof Table['$inferSelect'] & string;
+export type RecordKey<Table extends SQLiteTable, KeyName extends ColumnName<Table>> = Pick<
+  Table['$inferSelect'],
+  KeyName
+>;
+
+function formatColumnList(names: readonly string[]): string {
+  return names.map(snakeCase).join(', ');
+}
+
+function formatKeyFilter(table: SQLiteTable, keyNames: readonly string[]): string {
+  const conditions = keyNames.map((name) => `${snakeCase(name)} = ?`);
+  return `FROM ${getTableName(table)} WHERE ${conditions.join(' AND ')}`;
 }
 
 /** Prepares a query for the record of `table` that has the given values in `keyNames`. */
 export function prepareFind<Table extends SQLiteTable, KeyName extends ColumnName<Table>>(
-  database: Database,
+  { $client }: Database,
   table: Table,
-  keyNames: KeyName[],
-): (key: Pick<Table['$inferSelect'], KeyName>) => Table['$inferSelect'] | undefined {
-  const conditions = listColumns(table, keyNames).map(([name, column]) =>
-    eq(column, sql.placeholder(name)),
-  );
-  const query = database
-    .select()
-    .from<SQLiteTable>(table)
-    .where(and(...conditions))
-    .prepare();
-  return (key) => query.get(key);
+  keyNames: readonly KeyName[],
+): (key: RecordKey<Table, KeyName>) => Table['$inferSelect'] | undefined {
+  const columns = Object.entries(getTableColumns(table));
+  const columnList = formatColumnList(columns.map(([name]) => name));
+  const query = $client
+    .prepare<unknown[], unknown[]>(`SELECT ${columnList} ${formatKeyFilter(table, keyNames)}`)
+    .raw();
+
+  return (key) => {
+    const values = query.get(...keyNames.map((name) => key[name]));
+    if (!values) return undefined;
+    const record: Record<string, unknown> = {};
+    columns.forEach(([name, column], index) => {
+      record[name] = column.mapFromDriverValue(values[index]);
+    });
+    return record;
+  };
 }
 
 /** Prepares an insert that updates on a conflict in `keyNames`. It returns the inserted rowid. */
 export function prepareSave<Table extends SQLiteTable>(
-  database: Database,
+  { $client }: Database,
   table: Table,
-  keyNames: ColumnName<Table>[],
+  keyNames: readonly ColumnName<Table>[],
 ): (record: Table['$inferInsert']) => number {
-  const columns = getTableColumns<SQLiteTable>(table);
-  const query = database
-    .insert<SQLiteTable>(table)
-    .values(mapValues(columns, (_, name) => sql.placeholder(name)))
-    .onConflictDoUpdate({
-      target: listColumns(table, keyNames).map(([, column]) => column),
-      set: mapValues(omit(columns, keyNames), (_, name) => sql.raw(`excluded.${snakeCase(name)}`)),
-    })
-    .prepare();
-  return (record) => Number(query.run(record).lastInsertRowid);
+  const columns = Object.entries(getTableColumns(table));
+  const names = columns.map(([name]) => name);
+  const assignments = difference(names, keyNames)
+    .map(snakeCase)
+    .map((name) => `${name} = excluded.${name}`);
+  const statement = $client.prepare(`
+    INSERT INTO ${getTableName(table)} (${formatColumnList(names)})
+    VALUES (${names.map(() => '?').join(', ')})
+    ON CONFLICT (${formatColumnList(keyNames)}) DO UPDATE SET ${assignments.join(', ')}
+  `);
+
+  return (record: Record<string, unknown>) => {
+    const values = columns.map(([name, column]) => column.mapToDriverValue(record[name]));
+    return Number(statement.run(...values).lastInsertRowid);
+  };
+}
+
+export function prepareDelete<Table extends SQLiteTable, KeyName extends ColumnName<Table>>(
+  { $client }: Database,
+  table: Table,
+  keyNames: readonly KeyName[],
+): (key: RecordKey<Table, KeyName>) => void {
+  const statement = $client.prepare(`DELETE ${formatKeyFilter(table, keyNames)}`);
+  return (key) => statement.run(...keyNames.map((name) => key[name]));
 }

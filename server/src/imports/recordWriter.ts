@@ -7,10 +7,11 @@ import { FieldError, type Row } from './row';
 import type { RowOutcome } from './types';
 import type { Database } from '../db/database';
 
-interface RecordKey<KeyName> {
+export interface KeyDefinition<Table, KeyName> {
+  table: Table;
   /** The primary key, with the column that has the most distinct values first. */
-  columnNames: [KeyName, ...KeyName[]];
-  /** The field and the words by which an error names a repeated key. */
+  columnNames: readonly [KeyName, ...KeyName[]];
+  /** The field and the words by which an error names the key. */
   field: Field;
   description: string;
 }
@@ -22,31 +23,43 @@ type RecordWriter<Values, KeyName extends keyof Values> = (
   buildRecord: (storedRecord: Values | undefined) => Values,
 ) => RowOutcome;
 
+/** A trie of the keys read so far. A million joined keys would take 100 MB more. */
+class KeyNode {
+  readonly rowNumbers = new Map<unknown, number>();
+  private readonly children = new Map<unknown, KeyNode>();
+
+  getChild(value: unknown): KeyNode {
+    let child = this.children.get(value);
+    if (!child) {
+      child = new KeyNode();
+      this.children.set(value, child);
+    }
+    return child;
+  }
+}
+
 /** The writer rejects a row that gives other values for the key of an earlier row. */
 export function createRecordWriter<Table extends SQLiteTable, KeyName extends ColumnName<Table>>(
   catalogue: Database,
-  table: Table,
-  { columnNames, field, description }: RecordKey<KeyName>,
+  { table, columnNames, field, description }: KeyDefinition<Table, KeyName>,
 ): RecordWriter<Table['$inferSelect'], KeyName> {
   const findRecord = prepareFind(catalogue, table, columnNames);
   const saveRecord = prepareSave(catalogue, table, columnNames);
   const [firstName, ...otherNames] = columnNames;
-  // Two levels, because a million joined keys would take 100 MB.
-  const rowNumbersByGroup = new Map<string, Map<unknown, number>>();
+  const rootNode = new KeyNode();
 
   return (row, key, buildRecord) => {
     const storedRecord = findRecord(key);
     const record = buildRecord(storedRecord);
     const isUnchanged = isEqual(record, storedRecord);
-    const group = otherNames.map((name) => key[name]).join('\n');
-    const rowNumbers = rowNumbersByGroup.get(group) ?? new Map<unknown, number>();
-    const earlierRowNumber = rowNumbers.get(key[firstName]);
-    if (storedRecord && earlierRowNumber !== undefined) {
+    const { rowNumbers } = otherNames.reduce((node, name) => node.getChild(key[name]), rootNode);
+    const earlierRowNumber = storedRecord && rowNumbers.get(key[firstName]);
+    if (earlierRowNumber !== undefined) {
       if (isUnchanged) return 'repeated';
       const conflict = `row ${earlierRowNumber} has the same ${description} with other values`;
       throw new FieldError(field, `${conflict}. Make the two rows agree, or remove one`);
     }
-    rowNumbersByGroup.set(group, rowNumbers.set(key[firstName], row.number));
+    rowNumbers.set(key[firstName], row.number);
     if (isUnchanged) return 'unchanged';
     saveRecord(record);
     return storedRecord ? 'updated' : 'added';

@@ -20,21 +20,27 @@ export function readPartKey(row: Row): PartKey {
 
 /** Returns a function that gives the `rowId` of the stored part that a row names. */
 export function createPartResolver({ $client }: Database): (row: Row) => number {
-  const idQuery = $client
-    .prepare<unknown[], number>('SELECT row_id FROM parts WHERE id = ?')
-    .pluck();
-  const skuQuery = $client
-    .prepare<unknown[], number>('SELECT row_id FROM parts WHERE sku = ?')
-    .pluck();
+  function createLookup(column: 'id' | 'sku'): (value: string | null) => number | undefined {
+    const sql = `SELECT row_id FROM parts WHERE ${column} = ?`;
+    const query = $client.prepare<unknown[], number>(sql).pluck();
+    // A part has a row for each of its branches or models.
+    const rowIds = new Map<string | null, number | undefined>();
+    return (value) => {
+      if (!rowIds.has(value)) rowIds.set(value, query.get(value));
+      return rowIds.get(value);
+    };
+  }
+  const findById = createLookup('id');
+  const findBySku = createLookup('sku');
 
   return (row) => {
     const { partId, sku } = readPartKey(row);
-    const partRowId = partId ? idQuery.get(partId) : skuQuery.get(sku);
+    const partRowId = partId ? findById(partId) : findBySku(sku);
     if (partRowId === undefined) {
       const fix = 'matches no part. Check its spelling, or import the part first';
       throw new FieldError(partId ? 'part_id' : 'sku', fix);
     }
-    if (partId && sku && skuQuery.get(sku) !== partRowId) {
+    if (partId && sku && findBySku(sku) !== partRowId) {
       throw new FieldError('sku', `is not the SKU of part ${partId}. Correct one of the two`);
     }
     return partRowId;

@@ -1,7 +1,8 @@
 import type { Dependencies } from '../dependencies';
 import type { Field } from './fields';
-import type { Row } from './row';
+import type { Cell, Row } from './row';
 
+export const LEADING_ROW_COUNT = 50;
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
@@ -23,31 +24,41 @@ export interface ImportOptions {
   onProgress?(rowCount: number): void;
 }
 
-/** A row is 'repeated' when an earlier row of the same import has its key. */
+/** One way to read a file: an XLSX sheet, or a CSV file split at one delimiter. */
+export interface Table {
+  sheetName?: string;
+  /** The first LEADING_ROW_COUNT rows, among which the header is expected. */
+  leadingRows: Cell[][];
+  /** Returns every row from the first, empty ones included. A CSV file is streamed. */
+  readBatches(): AsyncIterable<Cell[][]> | Iterable<Cell[][]>;
+}
+
+/** A row is 'repeated' when an earlier row of the same file has its key. */
 export type RowOutcome = 'added' | 'updated' | 'unchanged' | 'repeated';
 export type RowCounts = Record<RowOutcome, number>;
+export type WithdrawalCounts = Record<'withdrawn', number>;
 
-export interface ImportSummary {
-  counts: RowCounts;
+export interface ImportSummary<Counts = RowCounts> {
+  counts: Counts;
   /** One message for each row that `skipInvalid` left out. */
   skippedRows: string[];
   /** The headers that select no field. */
   ignoredHeaders: string[];
 }
 
-/** Writes rows inside its caller's transaction. */
-export interface RowImporter {
+/** Applies rows inside its caller's transaction. */
+export interface RowImporter<Counts = RowCounts> {
   /** Throws FieldError, having written nothing, when `row` is invalid. */
   importRow(row: Row): void;
-  /** Updates the search index and counts the imported rows. */
-  finishImport(): RowCounts;
+  /** Updates the search index and counts the rows. */
+  finishImport(): Counts;
 }
 
-export interface ImportFormat {
+export interface ImportFormat<Counts = RowCounts> {
   /** The header must hold at least one field of each group. */
   requiredFields: Field[][];
   optionalFields: Field[];
-  createImporter(dependencies: Dependencies, options: ImportOptions): RowImporter;
+  createImporter(dependencies: Dependencies, options: ImportOptions): RowImporter<Counts>;
 }
 
 export function createRowCounts(): RowCounts {

@@ -1,4 +1,3 @@
-import { timestampSchema } from '@/core/schemas/common';
 import { normalizeDigits } from '@/core/text';
 import { lightFormat } from 'date-fns/lightFormat';
 import { ar } from 'date-fns/locale/ar';
@@ -7,12 +6,15 @@ import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
 import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
+import { z } from 'zod';
 
 import { CellError, type CellParser } from '../row';
 import type { DateOrder } from '../types';
 
 const MIN_YEAR = 1990;
 const MAX_CLOCK_SKEW_MS = 10 * 60 * 1000;
+/** The form that `toISOString` gives, in which times sort as text. */
+const STORED_TIMESTAMP = z.regexes.datetime({ precision: 3 });
 /** date-fns formats for text whose separators were replaced with spaces. */
 const UNAMBIGUOUS_FORMATS = [
   'yyyy M d',
@@ -35,23 +37,25 @@ export function createTimestampParser(now: Date, dateOrder?: DateOrder): CellPar
   const formats = [...UNAMBIGUOUS_FORMATS, ...orderedFormats.flat()];
   // Trying every format is slow, and a file holds few distinct days.
   const readDay = memoize((text: string) => parseDay(text, formats));
+  const latestTimestamp = new Date(now.getTime() + MAX_CLOCK_SKEW_MS).toISOString();
 
-  function parseSpelledDate(cellText: string): Date {
+  function parseSpelledDate(cellText: string): string {
     const text = normalizeDigits(cellText).replace(/\s+/g, ' ').toUpperCase();
     const time = TIME_SUFFIX.exec(text);
-    return parseISO(readDay(text.slice(0, time?.index)) + formatTime(time?.groups));
+    const date = parseISO(readDay(text.slice(0, time?.index)) + formatTime(time?.groups));
+    if (Number.isNaN(date.getTime())) throw new CellError('must have a valid time, such as 14:30');
+    return date.toISOString();
   }
 
   return (cell) => {
-    const isTimestamp = timestampSchema.safeParse(cell).success;
-    const date = isTimestamp ? new Date(cell) : parseSpelledDate(String(cell));
-    if (Number.isNaN(date.getTime())) throw new CellError('must have a valid time, such as 14:30');
-    if (date.getTime() > now.getTime() + MAX_CLOCK_SKEW_MS) {
+    const text = String(cell);
+    const timestamp = STORED_TIMESTAMP.test(text) ? text : parseSpelledDate(text);
+    if (timestamp > latestTimestamp) {
       throw new CellError(
         'is in the future. Check the date, or add the UTC offset, as in 2026-03-25 14:30+03:00',
       );
     }
-    return date.toISOString();
+    return timestamp;
   };
 }
 

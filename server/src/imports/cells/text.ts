@@ -12,6 +12,8 @@ const MAX_IDENTIFIER_LENGTH = 100;
 const MAX_EXACT_SHEET_NUMBER = 1e15 - 1;
 /** "6.28E+12". Without a sign or a decimal mark, as in 865201E000, the text is a part number. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+E[+-]?|E\+)\d+$/i;
+/** Most identifiers are written like this, and need no cleaning. */
+const PLAIN_IDENTIFIER = /^[A-Za-z\d][\w-]{0,49}$/;
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|NUM!|NULL!|DIV\/0!|#+)$/;
 /** `="0123"` and `'0123`, by which exports stop a spreadsheet from reading text as a number. */
 const TEXT_MARKER = /^(?:="(.*)"|'(.*))$/;
@@ -31,6 +33,7 @@ export function parseText(cell: Cell): string {
 
 /** Reads an id, SKU or part number as text, so that leading zeros and letters survive. */
 export function parseIdentifier(cell: Cell): string {
+  if (typeof cell === 'string' && PLAIN_IDENTIFIER.test(cell)) return cell;
   const identifier = normalizeDigits(parseText(cell)).replace(TEXT_MARKER, '$1$2');
   const isRounded = typeof cell === 'number' && cell > MAX_EXACT_SHEET_NUMBER;
   if (isRounded || SCIENTIFIC_NOTATION.test(identifier)) {

@@ -12,9 +12,16 @@ import { createSearchIndexer } from '../../search/indexer';
 import { findCategory } from '../cells/choices';
 import { parseBarcode, parseImageUrls, parseOeNumbers, parseText } from '../cells/text';
 import { prepareFind, prepareSave } from '../queries';
-import { readPartKey, type PartKey } from '../references';
+import { createRecordRemover } from '../recordRemover';
+import { createPartResolver, readPartKey, type PartKey } from '../references';
 import { FieldError, type Row } from '../row';
-import { createRowCounts, type ImportFormat, type RowCounts, type RowImporter } from '../types';
+import {
+  createRowCounts,
+  type ImportFormat,
+  type RowCounts,
+  type RowImporter,
+  type WithdrawalCounts,
+} from '../types';
 
 const GENERATED_ID_LENGTH = 16;
 
@@ -30,6 +37,23 @@ export const partFormat: ImportFormat = {
   optionalFields: ['oe_numbers', 'barcode', 'brand', 'category', 'image_urls'],
   createImporter,
 };
+
+export const partWithdrawalFormat: ImportFormat<WithdrawalCounts> = {
+  requiredFields: [['sku', 'part_id']],
+  optionalFields: [],
+  createImporter: createRemover,
+};
+
+/** The part's offers and Compatibility rows are deleted with it. */
+function createRemover(dependencies: Dependencies): RowImporter<WithdrawalCounts> {
+  const resolvePart = createPartResolver(dependencies.catalogue);
+  return createRecordRemover(
+    dependencies.catalogue,
+    { table: parts, columnNames: ['rowId'], field: 'sku', description: 'part' },
+    (row) => ({ rowId: resolvePart(row) }),
+    (keys) => createSearchIndexer(dependencies).reindexParts(keys.map((key) => key.rowId)),
+  );
+}
 
 /** The id is safe in a URL and the same in every database, so shared links survive a reimport. */
 function generatePartId(sku: string): string {

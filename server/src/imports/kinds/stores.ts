@@ -26,12 +26,14 @@ export const storeFormat: ImportFormat = {
 function createImporter({ catalogue }: Dependencies): RowImporter {
   const counts = createRowCounts();
   const parseStorePhone = createPhoneParser();
-  const writeStore = createRecordWriter(catalogue, stores, {
+  const writeStore = createRecordWriter(catalogue, {
+    table: stores,
     columnNames: ['id'],
     field: 'store_id',
     description: 'store, which has one name and one phone number,',
   });
-  const writeBranch = createRecordWriter(catalogue, branches, {
+  const writeBranch = createRecordWriter(catalogue, {
+    table: branches,
     columnNames: ['id'],
     field: 'branch_id',
     description: 'branch',
