@@ -7,6 +7,7 @@ import {
 import { createRoute, type OpenAPIHono } from '@hono/zod-openapi';
 
 import type { Dependencies } from '../dependencies';
+import { createSessionEraser } from './eraser';
 import { createSessionRepository } from './repository';
 import { requireSession } from '../http/auth';
 import { createRouter, describeFailure, describeJson, describeJsonBody } from '../http/router';
@@ -40,8 +41,17 @@ const patchSessionRoute = createRoute({
   },
 });
 
+const deleteSessionRoute = createRoute({
+  method: 'delete',
+  path: '/sessions/me',
+  summary: 'Erase the session with its vehicles, quote requests, replies and photos',
+  middleware: requireSession,
+  responses: { 204: { description: 'Nothing of the session is left in the data directory' } },
+});
+
 export function createSessionRoutes(dependencies: Dependencies): OpenAPIHono {
   const repository = createSessionRepository(dependencies);
+  const eraseSession = createSessionEraser(dependencies);
   const router = createRouter();
 
   router.openapi(postSessionRoute, (c) =>
@@ -51,5 +61,9 @@ export function createSessionRoutes(dependencies: Dependencies): OpenAPIHono {
   router.openapi(patchSessionRoute, (c) =>
     c.json(repository.updateSession(c.var.sessionId, c.req.valid('json')), 200),
   );
+  router.openapi(deleteSessionRoute, async (c) => {
+    await eraseSession(c.var.sessionId);
+    return c.body(null, 204);
+  });
   return router;
 }
