@@ -26,10 +26,10 @@ const CURRENCIES = {
 
 type OfferValues = Pick<FeaturedOffer, 'price' | 'quantity' | 'stock_age_hours'>;
 
-function generatePrice({ type, vehicle }: DemoPart, branch: DemoBranch, random: Random): number {
+/** Returns the branch's price, in its own currency, for a part that costs `newPriceSar` new. */
+export function generatePrice(newPriceSar: number, branch: DemoBranch, random: Random): number {
   const { unitsPerSar, priceStep } = CURRENCIES[branch.currency];
-  const priceSar =
-    type.price_sar * vehicle.price_factor * PRICE_FACTOR_BY_CONDITION[branch.condition];
+  const priceSar = newPriceSar * PRICE_FACTOR_BY_CONDITION[branch.condition];
   const price = priceSar * unitsPerSar * (random.getInteger(85, 120) / 100);
   return Math.ceil(price / priceStep) * priceStep;
 }
@@ -49,8 +49,9 @@ function generateOffer(
   if (!isNew && !part.type.is_sold_used) return undefined;
   if (!random.getBoolean(OFFER_PROBABILITY)) return undefined;
   const maxQuantity = part.type.is_sold_used ? 4 : 24;
+  const newPriceSar = part.type.price_sar * part.vehicle.price_factor;
   return {
-    price: random.getBoolean(0.04) ? null : generatePrice(part, branch, random),
+    price: random.getBoolean(0.04) ? null : generatePrice(newPriceSar, branch, random),
     quantity: random.getBoolean(0.1) ? 0 : random.getInteger(1, maxQuantity),
     stock_age_hours: generateStockAgeHours(random),
   };

@@ -16,6 +16,7 @@ const optionalNumberSchema = z.string().transform((text) => (text ? Number(text)
 /** The columns of a `stores` import, with the currency and condition of the branch's offers. */
 const branchSchema = z
   .object({
+    store_id: z.string(),
     branch_id: z.string(),
     currency: z.enum(['SAR', 'AED', 'KWD']),
     condition: conditionSchema,
@@ -73,6 +74,8 @@ const featuredOfferSchema = z.object({
 });
 export type FeaturedOffer = z.infer<typeof featuredOfferSchema>;
 
+const replyNoteSchema = z.object({ condition: conditionSchema, en: z.string(), ar: z.string() });
+
 function readTable<Row>(fileName: string, rowSchema: z.ZodType<Row>): Row[] {
   const filePath = join(__dirname, 'tables', fileName);
   return readReferenceRows(relative(REFERENCE_DATA_DIRECTORY, filePath), rowSchema);
@@ -84,3 +87,4 @@ export const PART_TYPES = readTable('part-types.csv', partTypeSchema);
 /** Fixed values that replace the generated ones of a SKU, so that docs and tests can cite them. */
 export const FEATURED_PARTS = readTable('featured-parts.csv', featuredPartSchema);
 export const FEATURED_OFFERS = readTable('featured-offers.csv', featuredOfferSchema);
+export const REPLY_NOTES = readTable('reply-notes.csv', replyNoteSchema);
