@@ -16,8 +16,7 @@ export type SearchInput = z.infer<typeof searchInputSchema>;
 export const EMPTY_SEARCH: SearchInput = { text: '', mode: 'name', category: null };
 
 export type SearchTerms =
-  | { q: string; mode: SearchInput['mode'] }
-  | { category: NonNullable<SearchInput['category']> };
+  { q: string; mode: SearchInput['mode'] } | { category: NonNullable<SearchInput['category']> };
 
 export function normalizeQuery(text: string, mode: SearchInput['mode']): string {
   return mode === 'name' ? normalizeText(text) : normalizePartNumber(text);

@@ -16,6 +16,11 @@ export function normalizeVin(vin: string): string {
   return normalizePartNumber(vin);
 }
 
+/** Returns the serial number at the end of `vin`, by which the Garage tells vehicles apart. */
+export function getVinSuffix(vin: string): string {
+  return vin.slice(-6);
+}
+
 /** Returns the first reason why the normalised `vin` does not match VIN_FORMAT, or null. */
 export function getVinError(vin: string): VinError | null {
   const letter = /[IOQ]/.exec(vin)?.[0];

@@ -12,7 +12,7 @@ const locationPreferenceSchema = z.discriminatedUnion('mode', [
 ]);
 export type LocationPreference = z.infer<typeof locationPreferenceSchema>;
 
-const LOCATION: StoredValue<LocationPreference | null> = {
+export const LOCATION: StoredValue<LocationPreference | null> = {
   key: 'device.location',
   schema: locationPreferenceSchema.nullable(),
   defaultValue: null,

@@ -20,7 +20,6 @@ const searchPagesSchema = z.object({
 export interface PartSearch extends Resource<SearchPage> {
   /** True while `data` is from the previous search and the current one is loading. */
   isPrevious: boolean;
-  isLoadingMore: boolean;
   hasLoadMoreFailed: boolean;
   loadMore(): void;
 }
@@ -66,8 +65,7 @@ export function usePartSearch(terms: SearchTerms | null): PartSearch {
   return {
     ...useQueryResource(query, CATALOGUE_CACHE),
     isPrevious: query.isPlaceholderData,
-    isLoadingMore: query.isFetchingNextPage,
-    hasLoadMoreFailed: query.isFetchNextPageError,
+    hasLoadMoreFailed: query.isFetchNextPageError && !query.isFetchingNextPage,
     loadMore() {
       if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
     },

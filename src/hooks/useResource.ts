@@ -1,5 +1,6 @@
 import {
   hashKey,
+  keepPreviousData,
   useQuery,
   type QueryKey,
   type UseQueryOptions,
@@ -52,7 +53,7 @@ export function useCachedQueryOptions<Data>(options: CacheOptions<Data>): Cached
   };
 }
 
-/** Converts a query's result. Data that expired while its screen stayed open is withheld. */
+/** Converts a query's result. Data that has expired, or that the server no longer has, is withheld. */
 export function useQueryResource<Data>(
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'dataUpdatedAt' | 'isPlaceholderData'> &
     Pick<Resource<Data>, 'refetch'>,
@@ -63,26 +64,33 @@ export function useQueryResource<Data>(
   const { error, dataUpdatedAt, isPlaceholderData, refetch } = query;
   if (isPlaceholderData) return { data: query.data, error, savedAt: null, refetch };
 
-  const data = isExpired(cachePolicy, dataUpdatedAt, nowMs) ? undefined : query.data;
+  const isWithheld = error?.code === 'not_found' || isExpired(cachePolicy, dataUpdatedAt, nowMs);
+  const data = isWithheld ? undefined : query.data;
   const isSavedCopy = data !== undefined && (error !== null || !isOnline);
   return { data, error, savedAt: isSavedCopy ? dataUpdatedAt : null, refetch };
 }
 
 interface ResourceOptions<Data>
-  extends CacheOptions<Data>, Pick<UseQueryOptions<Data>, 'enabled' | 'refetchInterval'> {
+  extends
+    CacheOptions<Data>,
+    Pick<UseQueryOptions<Data>, 'enabled' | 'refetchInterval' | 'refetchOnMount'> {
   path: string;
   params?: object;
+  /** Shows the data of the previous key while that of a new key loads. */
+  keepsPreviousData?: boolean;
 }
 
 /** Reads `GET path`, with a copy on the device for when the call fails. */
 export function useResource<Data>(options: ResourceOptions<Data>): Resource<Data> {
-  const { path, params, enabled, refetchInterval, cachePolicy } = options;
+  const { path, params, enabled, refetchInterval, refetchOnMount, cachePolicy } = options;
   const api = useApi();
   const query = useQuery({
     ...useCachedQueryOptions(options),
     queryFn: async ({ signal }) => (await api.get<Data>(path, { params, signal })).data,
     enabled,
     refetchInterval,
+    refetchOnMount,
+    placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   });
   return useQueryResource(query, cachePolicy);
 }

@@ -1,11 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import {
-  sessionSchema,
-  type Session,
-  type SessionChanges,
-} from '@/core/schemas/sessions';
+import { sessionSchema, type Session, type SessionChanges } from '@/core/schemas/sessions';
 import { useLanguage } from '@/providers/LanguageProvider';
 import type { ApiError } from '@/services/api/apiError';
 import { RECORD_CACHE } from '@/services/storage/responseCache';

@@ -19,19 +19,23 @@ export function useStoredValue<Value>(storedValue: StoredValue<Value>): Value {
   return useMemo(() => parseStoredText(text, storedValue), [text, storedValue]);
 }
 
-/** Returns a stable setter that tells the user when the device refuses the write. */
-export function useSetStoredValue<Value>(storedValue: StoredValue<Value>): SetStoredValue<Value> {
+/** Returns a stable function that tells the user that the device refused a write. */
+export function useReportStorageFailure(): () => void {
   const { t } = useTranslation();
-  const { store } = useRuntime();
   const showSnackbar = useShowSnackbar();
+  return useCallback(() => showSnackbar({ text: t('errors.deviceStorage') }), [showSnackbar, t]);
+}
+
+/** Returns a stable setter that reports a failed write. */
+export function useSetStoredValue<Value>(storedValue: StoredValue<Value>): SetStoredValue<Value> {
+  const { store } = useRuntime();
+  const reportStorageFailure = useReportStorageFailure();
 
   return useCallback(
     (update) => {
       const value = update instanceof Function ? update(readValue(store, storedValue)) : update;
-      writeValue(store, storedValue, value).catch(() =>
-        showSnackbar({ text: t('errors.deviceStorage') }),
-      );
+      writeValue(store, storedValue, value).catch(reportStorageFailure);
     },
-    [store, storedValue, showSnackbar, t],
+    [store, storedValue, reportStorageFailure],
   );
 }

@@ -6,16 +6,17 @@ import { RECORD_CACHE } from '@/services/storage/responseCache';
 import type { StoredValue } from '@/services/storage/storedValue';
 
 import { useResource, type Resource } from './useResource';
-import { useSetStoredValue, useStoredValue, type SetStoredValue } from './useStoredValue';
+import { useSetStoredValue, useStoredValue } from './useStoredValue';
 
 export const VEHICLES_KEY = ['vehicles'];
 
 const vehicleListSchema = createListSchema(vehicleSchema);
 
-const ACTIVE_VEHICLE_ID: StoredValue<string | null> = {
+/** Null when the user chose to search without a vehicle, and undefined before any choice. */
+const CHOSEN_VEHICLE_ID: StoredValue<string | null | undefined> = {
   key: 'session.activeVehicleId',
   schema: z.string().nullable(),
-  defaultValue: null,
+  defaultValue: undefined,
 };
 
 export function useVehicles(): Resource<{ items: Vehicle[] }> {
@@ -27,11 +28,14 @@ export function useVehicles(): Resource<{ items: Vehicle[] }> {
   });
 }
 
+/** Returns the chosen vehicle. Before a choice, or once it is deleted, the first one is active. */
 export function useActiveVehicle(): Vehicle | null {
-  const activeVehicleId = useStoredValue(ACTIVE_VEHICLE_ID);
-  return useVehicles().data?.items.find((vehicle) => vehicle.id === activeVehicleId) ?? null;
+  const chosenVehicleId = useStoredValue(CHOSEN_VEHICLE_ID);
+  const vehicles = useVehicles().data?.items ?? [];
+  if (chosenVehicleId === null) return null;
+  return vehicles.find((vehicle) => vehicle.id === chosenVehicleId) ?? vehicles[0] ?? null;
 }
 
-export function useSetActiveVehicleId(): SetStoredValue<string | null> {
-  return useSetStoredValue(ACTIVE_VEHICLE_ID);
+export function useSetActiveVehicleId(): (vehicleId: string | null) => void {
+  return useSetStoredValue(CHOSEN_VEHICLE_ID);
 }

@@ -1,5 +1,5 @@
 import debounce from 'lodash/debounce';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 
 import { EMPTY_SEARCH, type SearchInput } from '@/core/searchInput';
 import { RELOAD_STATE } from '@/services/reloadState';
@@ -13,9 +13,14 @@ const DEBOUNCE_MS = 200;
 interface SearchController {
   /** What the results are for. Its text follows the query box after the debounce. */
   input: SearchInput;
+  /** Returns `input`. It never changes identity, so memoised rows can depend on it. */
+  getInput(): SearchInput;
   typeText(text: string): void;
   /** Applies the typed text and then `changes`, without the debounce. */
   changeInput(changes: Partial<SearchInput>): void;
+  /** The query box takes the focus each time that this number grows. */
+  focusRequestCount: number;
+  requestFocus(): void;
 }
 
 // Two contexts, so that a keystroke re-renders only the query box.
@@ -28,6 +33,13 @@ export function SearchProvider({ children }: { children: ReactNode }): ReactNode
   const { store } = useRuntime();
   const [input, setInput] = useState(() => readValue(store, RELOAD_STATE)?.search ?? EMPTY_SEARCH);
   const [typedText, setTypedText] = useState(input.text);
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
+
+  const inputRef = useRef(input);
+  useEffect(() => {
+    inputRef.current = input;
+  }, [input]);
+  const getInput = useCallback(() => inputRef.current, []);
 
   const applyText = useMemo(
     () => debounce((text: string) => setInput((current) => ({ ...current, text })), DEBOUNCE_MS),
@@ -38,6 +50,9 @@ export function SearchProvider({ children }: { children: ReactNode }): ReactNode
   const controller = useMemo<SearchController>(
     () => ({
       input,
+      getInput,
+      focusRequestCount,
+      requestFocus: () => setFocusRequestCount((count) => count + 1),
       typeText(text) {
         setTypedText(text);
         applyText(text);
@@ -48,7 +63,7 @@ export function SearchProvider({ children }: { children: ReactNode }): ReactNode
         setInput((current) => ({ ...current, ...changes }));
       },
     }),
-    [input, applyText],
+    [input, getInput, focusRequestCount, applyText],
   );
 
   return (

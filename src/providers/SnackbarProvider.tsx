@@ -1,6 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { createRequiredContext } from './createRequiredContext';
+
+const DURATION_MS = 6000;
 
 interface SnackbarMessage {
   text: string;
@@ -19,6 +22,14 @@ export { useShowSnackbar, useSnackbarMessage };
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
+
+  useEffect(() => {
+    if (!message) return;
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(() => setMessage(null), DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
   return (
     <ShowContext value={setMessage}>
       <MessageContext value={message}>{children}</MessageContext>

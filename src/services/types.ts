@@ -50,9 +50,11 @@ export interface PhotoService {
   clearImageCache(): Promise<void>;
 }
 
+export type PositionError = 'services_off' | 'timeout' | 'unavailable';
+
 export type PositionResult =
-  | { coordinates: Coordinates }
-  | { error: 'services_off' | 'timeout' | 'unavailable' };
+  | { coordinates: Coordinates; error?: undefined }
+  | { coordinates?: undefined; error: PositionError };
 
 export interface LocationService extends PermissionService {
   /** Needs a granted permission. */

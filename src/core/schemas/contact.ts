@@ -5,8 +5,8 @@ import { normalizeDigits, removeInvisibleCharacters } from '../text';
 import { createClearableSchema, createTextSchema } from './common';
 
 export const MAX_CONTACT_NAME_LENGTH = 80;
-const MAX_PHONE_LENGTH = 40;
-const MAX_EMAIL_LENGTH = 254;
+export const MAX_PHONE_LENGTH = 40;
+export const MAX_EMAIL_LENGTH = 254;
 
 type ClearableText = ReturnType<typeof createClearableSchema<string>>;
 

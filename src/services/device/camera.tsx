@@ -12,7 +12,13 @@ const BARCODE_SETTINGS: BarcodeSettings = {
 /** An iPhone cannot focus close up. Zoomed in, a barcode fills the frame from further away. */
 const SCANNER_ZOOM = Platform.OS === 'ios' ? 0.1 : 0;
 
-function Viewfinder({ ref, isTorchOn, onBarcodeScan, onReady, onError }: ViewfinderProps): ReactNode {
+function Viewfinder({
+  ref,
+  isTorchOn,
+  onBarcodeScan,
+  onReady,
+  onError,
+}: ViewfinderProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     async takePhoto() {

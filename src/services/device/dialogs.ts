@@ -5,13 +5,11 @@ import type { DialogService } from '../types';
 export const dialogs: DialogService = {
   showDialog: ({ title, message, cancelLabel, actions }) =>
     new Promise((resolve) => {
-      const actionButtons = actions.map(
-        (action): AlertButton => ({
-          text: action.label,
-          style: action.isDestructive ? 'destructive' : 'default',
-          onPress: () => resolve(action.id),
-        }),
-      );
+      const actionButtons = actions.map((action): AlertButton => ({
+        text: action.label,
+        style: action.isDestructive ? 'destructive' : 'default',
+        onPress: () => resolve(action.id),
+      }));
       Alert.alert(
         title,
         message,

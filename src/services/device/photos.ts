@@ -2,11 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { PHOTO_LONG_EDGE_PX } from '@/core/schemas/quotes';
 
 import type { PhotoService } from '../types';
+import { pickFromGallery } from './gallery';
 
 const JPEG_QUALITY = 0.8;
 const PHOTO_DIRECTORY_NAME = 'quote-photos';
@@ -36,16 +36,7 @@ async function renderScaledImage(sourceUri: string): Promise<ImageRef> {
 }
 
 export const photos: PhotoService = {
-  // The system photo picker needs no permission on either platform.
-  async pickFromGallery(maxCount) {
-    const result = await launchImageLibraryAsync({
-      mediaTypes: ['images'],
-      allowsMultipleSelection: maxCount > 1,
-      selectionLimit: maxCount,
-    });
-    // Android pickers before version 13 ignore selectionLimit.
-    return (result.assets ?? []).slice(0, maxCount).map((asset) => asset.uri);
-  },
+  pickFromGallery,
 
   async importPhoto(sourceUri) {
     const image = await renderScaledImage(sourceUri);

@@ -13,11 +13,7 @@ import { CREDENTIALS, openGuestSession } from './guestSession';
 import { addPendingDeletion, PENDING_DELETIONS, sendPendingDeletions } from './pendingDeletions';
 
 export type SessionEvent =
-  | 'expired'
-  | 'loggedOut'
-  | 'deviceErased'
-  | 'deletionPending'
-  | 'deletionConfirmed';
+  'expired' | 'loggedOut' | 'deviceErased' | 'deletionPending' | 'deletionConfirmed';
 
 export interface SessionManager {
   /** Returns the client of the current session. Each session has its own. */

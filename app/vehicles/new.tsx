@@ -1,0 +1,102 @@
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useCreateVehicle } from '@/hooks/useVehicleMutations';
+import { useVehicleResolver } from '@/hooks/useVehicleResolver';
+import { useActiveVehicle, useSetActiveVehicleId } from '@/hooks/useVehicles';
+import { useVinDecoding } from '@/hooks/useVinDecoding';
+import { Button } from '@/ui/components/Button';
+import { Notice } from '@/ui/components/Notice';
+import { StackScreen } from '@/ui/components/Screen';
+import { ScrollContent } from '@/ui/components/ScrollContent';
+import { DecodedVehicleCard } from '@/ui/garage/DecodedVehicleCard';
+import { NicknameField } from '@/ui/garage/NicknameField';
+import { SaveVehicleButton } from '@/ui/garage/SaveVehicleButton';
+import { useVehicleFormExit } from '@/ui/garage/useVehicleFormExit';
+import { useVinMessage } from '@/ui/garage/useVinMessage';
+import { VehicleDetailsFields } from '@/ui/garage/VehicleDetailsFields';
+import { VinField } from '@/ui/garage/VinField';
+
+export default function NewVehicleRoute(): ReactNode {
+  const { t } = useTranslation();
+  const resolver = useVehicleResolver();
+  const { step, vin, decodedVehicle, details, manualReason, newVehicle, send } = useVinDecoding();
+  const [nickname, setNickname] = useState('');
+  const creation = useCreateVehicle();
+  const activeVehicle = useActiveVehicle();
+  const setActiveVehicleId = useSetActiveVehicleId();
+  const vinMessage = useVinMessage(vin, {
+    isSubmitted: step === 'invalid',
+    vehicleId: creation.data?.id,
+  });
+  const hasResult = step === 'decoded' || step === 'manual';
+  useVehicleFormExit({ hasEdits: vin !== '', isSaved: creation.isSuccess });
+
+  function submitVin(): void {
+    if (vinMessage) return;
+    Keyboard.dismiss();
+    send({ type: 'vin.submit' });
+  }
+
+  function saveVehicle(): void {
+    if (!newVehicle) return;
+    creation.mutate(
+      { ...newVehicle, nickname },
+      { onSuccess: (vehicle) => setActiveVehicleId((activeVehicle ?? vehicle).id) },
+    );
+  }
+
+  return (
+    <StackScreen
+      title={t('garage.add')}
+      footer={
+        hasResult ? (
+          <SaveVehicleButton
+            isComplete={newVehicle !== null}
+            mutation={creation}
+            onPress={saveVehicle}
+          />
+        ) : (
+          <Button
+            icon={Search}
+            label={t(step === 'decoding' ? 'garage.form.decoding' : 'garage.form.decode')}
+            isBusy={step === 'decoding'}
+            onPress={submitVin}
+          />
+        )
+      }
+    >
+      <ScrollContent>
+        <VinField
+          vin={vin}
+          error={vinMessage}
+          autoFocus
+          onChangeText={(text) => send({ type: 'vin.change', text })}
+          onSubmitEditing={submitVin}
+        />
+        {step === 'manual' ? (
+          <>
+            <Notice tone="warning" message={t(`garage.manualReasons.${manualReason}`)} />
+            <VehicleDetailsFields
+              details={details}
+              resolver={resolver}
+              onChange={(newDetails) => send({ type: 'details.change', details: newDetails })}
+            />
+          </>
+        ) : (
+          <Notice message={t('garage.form.vinLocation')} />
+        )}
+        {step === 'decoded' && decodedVehicle && (
+          <DecodedVehicleCard
+            vehicle={decodedVehicle}
+            resolver={resolver}
+            onReject={() => send({ type: 'result.reject' })}
+          />
+        )}
+        {hasResult && <NicknameField value={nickname} onChangeText={setNickname} />}
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_QUOTE_PHOTO_COUNT } from '@/core/schemas/quotes';
+import { useRuntime } from '@/providers/RuntimeProvider';
+import { useServices } from '@/providers/ServicesProvider';
+import { useShowSnackbar } from '@/providers/SnackbarProvider';
+import { findDraft, updateDraft } from '@/services/quotes/draftStore';
+
+/** Its variable takes or picks images and resolves with their URIs. Its data is their count. */
+export type PhotoImport = UseMutationResult<number, Error, () => Promise<string[]>>;
+
+/** Compresses images and attaches them to the stored draft with `draftId`. */
+export function usePhotoImport(draftId: string): PhotoImport {
+  const { t } = useTranslation();
+  const { store } = useRuntime();
+  const { photos } = useServices();
+  const showSnackbar = useShowSnackbar();
+
+  async function attachPhoto(uri: string): Promise<void> {
+    const fileName = await photos.importPhoto(uri);
+    const fileNames = findDraft(store, draftId)?.photoFileNames;
+    if (!fileNames || fileNames.length >= MAX_QUOTE_PHOTO_COUNT)
+      return photos.deletePhoto(fileName);
+    await updateDraft(store, draftId, { photoFileNames: [...fileNames, fileName], failure: null });
+  }
+
+  return useMutation({
+    async mutationFn(getUris) {
+      const uris = await getUris();
+      for (const uri of uris) await attachPhoto(uri);
+      return uris.length;
+    },
+    onError: () => showSnackbar({ text: t('quotes.photos.failed') }),
+  });
+}

@@ -1,0 +1,68 @@
+import type { garage as source } from '../en/garage';
+import type { ArabicTranslation } from '../translation';
+
+export const garage: ArabicTranslation<typeof source> = {
+  title: 'سياراتي',
+  add: 'أضف سيارة',
+  edit: 'تعديل السيارة',
+  delete: 'حذف السيارة',
+  editOrDelete: 'تعديل أو حذف',
+  menu: 'خيارات {{vehicle}}',
+  active: 'السيارة الحالية',
+  activated: 'البحث الآن لسيارتك {{vehicle}}',
+  vin: 'رقم الهيكل',
+  vinEnding: 'رقم الهيكل ينتهي بـ {{characters}}',
+  hint: '{{used}} من {{limit}} سيارات. اضغط على سيارة للبحث عن قطعها.',
+  offline: 'اتصل بالإنترنت لإضافة سيارة أو تعديلها أو حذفها.',
+  empty: {
+    title: 'أضف سيارتك',
+    message: 'أدخل رقم الهيكل مرة واحدة، ونوضح لك في كل بحث القطع المؤكد توافقها.',
+  },
+  chip: {
+    caption: 'قطع غيار لسيارتك',
+    addCaption: 'اعرف القطع المتوافقة',
+    pickerTitle: 'اختر سيارة',
+    anyVehicle: 'بدون تحديد سيارة',
+    anyVehicleHint: 'لن نتحقق من توافق القطع',
+  },
+  deletion: {
+    title: 'حذف {{vehicle}}؟',
+    message: 'ستُحذف من سياراتك، وتبقى طلبات التسعير التي أرسلتها لها.',
+    done: 'تم حذف السيارة',
+  },
+  form: {
+    vin: 'رقم الهيكل (VIN)',
+    vinLocation: 'تجده في استمارة السيارة، وأسفل الزجاج الأمامي، وعلى إطار باب السائق.',
+    decode: 'ابحث عن سيارتي',
+    decoding: 'نبحث عن سيارتك…',
+    found: 'وجدنا سيارتك',
+    reject: 'ليست سيارتك؟',
+    make: 'الشركة',
+    model: 'الطراز',
+    year: 'سنة الصنع',
+    engine: 'المحرك',
+    placeholders: {
+      make: 'اختر الشركة أو اكتبها',
+      model: 'اختر الطراز أو اكتبه',
+      year: 'اختر السنة',
+    },
+    nickname: 'اسم مختصر',
+    nicknamePlaceholder: 'مثلًا: سيارة العائلة',
+    incomplete: 'اختر الشركة والطراز والسنة لتحفظ السيارة.',
+    save: 'احفظ السيارة',
+    saved: 'تم حفظ السيارة',
+  },
+  vinErrors: {
+    excluded_letter: 'رقم الهيكل لا يحتوي على الحرف {{letter}}. هل تقصد الرقم {{suggestedDigit}}؟',
+    invalid_character: 'رقم الهيكل حروف إنجليزية وأرقام فقط. احذف «{{character}}».',
+    invalid_length: 'رقم الهيكل 17 خانة، وقد كتبت {{length}}.',
+    duplicate: 'رقم الهيكل هذا محفوظ لديك باسم {{vehicle}}.',
+  },
+  manualReasons: {
+    unavailable: 'تعذّر البحث عن رقم الهيكل الآن. اختر الشركة والطراز والسنة.',
+    unknown: 'لم نتعرف على رقم الهيكل. تأكد منه ثم اختر الشركة والطراز والسنة.',
+    partial: 'عبّأنا ما عرفناه من رقم الهيكل، ولم نعرف الطراز. اختره من فضلك.',
+    uncertain: 'هذه أقرب قراءة لرقم الهيكل. تأكد منها قبل الحفظ.',
+    rejected: 'عدّل ما لا يطابق سيارتك.',
+  },
+};

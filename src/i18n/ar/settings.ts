@@ -1,0 +1,62 @@
+import type { settings as source } from '../en/settings';
+import type { ArabicTranslation } from '../translation';
+
+export const settings: ArabicTranslation<typeof source> = {
+  title: 'الإعدادات',
+  defaultLocation: 'الموقع الافتراضي',
+  noLocation: 'غير محدد',
+  data: 'بياناتك',
+  credits: 'صامولة {{version}} · بيانات المدن من GeoNames برخصة CC BY 4.0',
+  contact: {
+    title: 'بيانات التواصل',
+    name: 'الاسم',
+    phone: 'رقم الجوال',
+    email: 'البريد الإلكتروني',
+    country: 'مفتاح الدولة',
+    searchCountry: 'ابحث عن دولة',
+    hint: 'ترى المتاجر اسمك ورقمك في طلبات التسعير التي ترسلها فقط، ولا ترى بريدك أبدًا.',
+    invalidPhone: 'الرقم غير صحيح. تأكد منه ومن مفتاح الدولة.',
+    invalidEmail: 'اكتب بريدًا صحيحًا مثل name@example.com.',
+    save: 'احفظ بيانات التواصل',
+    saving: 'جارٍ الحفظ…',
+    saved: 'تم الحفظ',
+    notSaved: 'لم يتم الحفظ. {{reason}}',
+  },
+  logOut: {
+    title: 'تسجيل الخروج',
+    hint: 'ابدأ من جديد كزائر',
+    question: 'تسجيل الخروج؟',
+    warning:
+      'ستبقى سياراتك وطلبات التسعير وبيانات التواصل على خادمنا، ولن تستطيع فتحها أو حذفها بعد ذلك. تبقى المفضلة على جوالك.',
+    deleteInstead: 'احذفها بدلًا من ذلك',
+  },
+  deletion: {
+    entry: 'حذف بيانات جلستي',
+    hint: 'من هذا الجوال ومن خادمنا',
+    title: 'حذف بياناتي',
+    question: 'حذف كل شيء؟',
+    warning: 'لا يمكن التراجع عن الحذف. ستتابع كزائر جديد.',
+    keep: 'احتفظ ببياناتي',
+    pending: 'الحذف قيد الانتظار',
+    failed: 'تعذّر مسح كل البيانات من جوالك. حاول مرة أخرى.',
+    items: {
+      server: 'من خادمنا',
+      vehicles: 'السيارات',
+      quotes: 'طلبات التسعير وردودها',
+      photos: 'الصور',
+      contact: 'بيانات التواصل',
+      phone: 'من هذا الجوال',
+      favourites: 'المفضلة',
+      searches: 'عمليات البحث الأخيرة',
+      drafts: 'المسودات وصورها',
+      preferences: 'الموقع والتصفية والنتائج المحفوظة',
+    },
+  },
+  events: {
+    expired: 'انتهت جلستك، وبدأت كزائر جديد.',
+    loggedOut: 'تم تسجيل الخروج. أنت الآن زائر جديد.',
+    deviceErased: 'تم مسح بياناتك من الجوال. ننتظر تأكيد الخادم…',
+    deletionPending: 'تم مسح بياناتك من الجوال، وسنحذفها من خادمنا فور توفر الاتصال.',
+    deletionConfirmed: 'تم حذف بياناتك. أنت الآن زائر جديد.',
+  },
+};

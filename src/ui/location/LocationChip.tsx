@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../components/Chip';
+import { useLocationName } from './useLocationName';
+
+export function LocationChip(): ReactNode {
+  const { t } = useTranslation();
+  const name = useLocationName();
+  return (
+    <Chip
+      icon={MapPin}
+      label={name ?? t('location.set')}
+      spokenLabel={name ? t('location.change', { name }) : undefined}
+      onPress={() => router.navigate('/location')}
+    />
+  );
+}

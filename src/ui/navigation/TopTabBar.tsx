@@ -1,0 +1,83 @@
+import type { MaterialTopTabBarProps } from 'expo-router/js-top-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { useUnreadQuoteIds } from '@/hooks/useUnreadQuotes';
+import { joinSpokenParts } from '@/i18n/text';
+
+import { Row } from '../components/Flex';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { createThemedStyles } from '../theme';
+import { RADII, SIZES, SPACING } from '../tokens';
+
+export function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const hasUnreadQuotes = useUnreadQuoteIds().length > 0;
+
+  return (
+    <View style={styles.bar}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const title = descriptors[route.key]?.options.title;
+          const isSelected = index === state.index;
+          const isMarked = route.name === 'quotes' && hasUnreadQuotes;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={joinSpokenParts([title, isMarked && t('quotes.status.unread')])}
+              aria-selected={isSelected}
+              style={styles.tab}
+              onPress={() => {
+                Keyboard.dismiss();
+                navigation.navigate(route.name);
+              }}
+            >
+              <Row gap="xs" style={styles.label}>
+                <Text
+                  weight={isSelected ? 'bold' : 'semibold'}
+                  color={isSelected ? 'text' : 'textMuted'}
+                  isCompact
+                >
+                  {title}
+                </Text>
+                {isMarked && <View style={styles.dot} />}
+              </Row>
+              {isSelected && <View style={styles.indicator} />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { alignItems: 'center', borderBottomWidth: 1, borderColor: colors.border },
+  tabs: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+    paddingHorizontal: SPACING.sm,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+  },
+  label: { maxWidth: '100%' },
+  dot: { width: 8, height: 8, borderRadius: RADII.pill, backgroundColor: colors.success },
+  indicator: {
+    position: 'absolute',
+    bottom: -1,
+    width: 56,
+    height: 3,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primary,
+  },
+}));

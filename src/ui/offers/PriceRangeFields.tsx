@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PriceRangeError, PriceTexts } from '@/core/priceRange';
+import { useFormatter } from '@/providers/LanguageProvider';
+
+import { FieldError } from '../components/FieldError';
+import { Column, Row } from '../components/Flex';
+import { FramedInput } from '../components/FramedInput';
+import { SectionTitle } from '../components/SectionTitle';
+import { Text } from '../components/Text';
+
+const MAX_TEXT_LENGTH = 14;
+
+interface PriceRangeFieldsProps {
+  texts: PriceTexts;
+  currency: string | undefined;
+  error: PriceRangeError | undefined;
+  onChange: (texts: PriceTexts) => void;
+}
+
+export function PriceRangeFields(props: PriceRangeFieldsProps): ReactNode {
+  const { texts, currency, error, onChange } = props;
+  const { t } = useTranslation();
+  const { getCurrencySymbol } = useFormatter();
+  const title = currency
+    ? t('filters.priceIn', { currency: getCurrencySymbol(currency) })
+    : t('offers.fields.price');
+
+  function renderField(field: keyof PriceTexts): ReactNode {
+    return (
+      <Column isFlexible>
+        <FramedInput
+          aria-label={t(`filters.${field}.label`)}
+          placeholder={t(`filters.${field}.placeholder`)}
+          keyboardType="decimal-pad"
+          maxLength={MAX_TEXT_LENGTH}
+          value={texts[field]}
+          onChangeText={(text) => onChange({ ...texts, [field]: text })}
+          isInvalid={error?.field === field}
+          isLtr
+        />
+      </Column>
+    );
+  }
+
+  return (
+    <Column gap="sm">
+      <SectionTitle title={title} />
+      <Row>
+        {renderField('minPrice')}
+        <Text aria-hidden>–</Text>
+        {renderField('maxPrice')}
+      </Row>
+      <FieldError message={error && t(`filters.errors.${error.reason}`)} />
+    </Column>
+  );
+}

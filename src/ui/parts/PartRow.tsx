@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Money } from '@/core/schemas/common';
+import type { Part } from '@/core/schemas/parts';
+import { joinDetails, joinSpokenParts, toSpokenCode, type OptionalText } from '@/i18n/text';
+import { useFormatter } from '@/providers/LanguageProvider';
+
+import { Badge, type BadgeProps } from '../components/Badge';
+import { CodeTag } from '../components/CodeTag';
+import { Column, Row } from '../components/Flex';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { Price } from '../offers/Price';
+import { SPACING } from '../tokens';
+import { PartImage } from './PartImage';
+
+interface PartRowProps {
+  part: Pick<Part, 'nameAr' | 'nameEn' | 'imageUrls' | 'category'>;
+  /** The part's name. */
+  children: ReactNode;
+  oeNumber: string | undefined;
+  badges: BadgeProps[];
+  details: OptionalText[];
+  price: Money | null;
+  /** True when `price` is the lowest of several. */
+  isStartingPrice: boolean;
+  onPress: () => void;
+}
+
+/** A part in the search results or the favourites, spoken as one label. */
+export function PartRow(props: PartRowProps): ReactNode {
+  const { part, children, oeNumber, badges, details, price, onPress } = props;
+  const { t } = useTranslation();
+  const { getName, formatMoney } = useFormatter();
+  const pricePrefix = props.isStartingPrice ? t('offers.from') : undefined;
+  const spokenLabel = joinSpokenParts([
+    getName(part),
+    oeNumber && toSpokenCode(oeNumber),
+    ...badges.map((badge) => badge.label),
+    ...details,
+    price && [pricePrefix, formatMoney(price)].join(' ').trim(),
+  ]);
+
+  return (
+    <Touchable aria-label={spokenLabel} onPress={onPress} style={styles.row}>
+      <PartImage part={part} />
+      <Column gap="xs" isFlexible style={styles.content}>
+        {children}
+        <Row isWrapping style={styles.tags}>
+          {oeNumber !== undefined && <CodeTag code={oeNumber} />}
+          {badges.map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </Row>
+        <Row>
+          <Column isFlexible style={styles.details}>
+            <Text variant="caption" color="textMuted">
+              {joinDetails(details)}
+            </Text>
+          </Column>
+          <Price money={price} prefix={pricePrefix} />
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+  content: { justifyContent: 'space-between' },
+  tags: { rowGap: SPACING.xs },
+  details: { minWidth: '35%' },
+});

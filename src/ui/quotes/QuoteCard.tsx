@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Quote } from '@/core/schemas/quotes';
+import { useMediaSources } from '@/hooks/useImageSources';
+import { joinSpokenParts } from '@/i18n/text';
+import { useFormatter } from '@/providers/LanguageProvider';
+
+import { Card } from '../components/Card';
+import { Column, Row } from '../components/Flex';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { Price } from '../offers/Price';
+import { QuoteHeading, QuoteStatusBadge } from './QuoteHeading';
+import { Thumbnails } from './Thumbnails';
+import { useQuoteDetails } from './useQuoteDetails';
+
+interface QuoteCardProps {
+  quote: Quote;
+  isUnread: boolean;
+}
+
+export const QuoteCard = memo(function QuoteCard({ quote, isUnread }: QuoteCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const details = useQuoteDetails(quote);
+  const thumbnailSources = useMediaSources(quote.photoKeys, 'thumbnail');
+  const { id, description, status, replyCount, lowestPrice } = quote;
+  const progress =
+    status === 'sent'
+      ? t('quotes.waitingFor', { count: quote.storeCount })
+      : t('quotes.replyCount', { count: replyCount });
+
+  return (
+    <Touchable
+      aria-label={joinSpokenParts([
+        description,
+        t(`quotes.status.${status}`),
+        isUnread && t('quotes.status.unread'),
+        details,
+        progress,
+        lowestPrice && formatMoney(lowestPrice),
+      ])}
+      onPress={() => router.navigate({ pathname: '/quotes/[id]', params: { id } })}
+    >
+      <Card>
+        <QuoteHeading
+          description={description}
+          status={status}
+          details={details}
+          maxLineCount={2}
+        />
+        <Row isWrapping>
+          {quote.photoKeys.length > 0 && <Thumbnails sources={thumbnailSources} />}
+          {isUnread && <QuoteStatusBadge status="unread" />}
+          <Column style={styles.progress}>
+            <Text variant="caption" color="textMuted">
+              {progress}
+            </Text>
+            {lowestPrice && (
+              <Price money={lowestPrice} prefix={replyCount > 1 ? t('offers.from') : undefined} />
+            )}
+          </Column>
+        </Row>
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  progress: { flexShrink: 1, alignItems: 'flex-end', marginStart: 'auto' },
+});

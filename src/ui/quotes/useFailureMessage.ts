@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useFormatter } from '@/providers/LanguageProvider';
+import type { DraftFailure } from '@/services/quotes/draftStore';
+
+/** Returns why a request was not sent, in the user's words. */
+export function useFailureMessage(failure: DraftFailure | null): string | undefined {
+  const { t } = useTranslation();
+  const { formatWait } = useFormatter();
+  const nowMs = useCurrentTime();
+  if (!failure) return undefined;
+
+  const waitMs = failure.retryAt ? Date.parse(failure.retryAt) - nowMs : 0;
+  if (waitMs > 0) return t('quotes.failures.limit', { wait: formatWait(waitMs) });
+  if (failure.code === 'invalid_image' || failure.code === 'payload_too_large') {
+    return t('quotes.failures.refusedPhoto');
+  }
+  return t(`quotes.failures.${failure.step}`);
+}

@@ -1,0 +1,30 @@
+import { Fragment, type ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
+
+import type { TextRange } from '@/core/schemas/search';
+import { useIsRtl } from '@/providers/LanguageProvider';
+
+import { Text } from '../components/Text';
+import { useColors } from '../theme';
+import { getScript } from '../typography';
+
+export function HighlightedName({
+  name,
+  ranges,
+}: {
+  name: string;
+  ranges: TextRange[];
+}): ReactNode {
+  const backgroundColor = useColors().highlight;
+  return (
+    <Text variant="name" script={getScript(name, useIsRtl())} numberOfLines={3}>
+      {ranges.map(([start, end], index) => (
+        <Fragment key={start}>
+          {name.slice(ranges[index - 1]?.[1], start)}
+          <NativeText style={{ backgroundColor }}>{name.slice(start, end)}</NativeText>
+        </Fragment>
+      ))}
+      {name.slice(ranges.at(-1)?.[1])}
+    </Text>
+  );
+}

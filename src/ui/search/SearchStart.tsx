@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { Column } from '../components/Flex';
+import { CategoryTiles } from './CategoryTiles';
+import { RecentSearches } from './RecentSearches';
+
+/** What Search shows while there is nothing to search for. */
+export function SearchStart(): ReactNode {
+  return (
+    <Column gap="lg">
+      <RecentSearches />
+      <CategoryTiles />
+    </Column>
+  );
+}

@@ -1,0 +1,29 @@
+import noop from 'lodash/noop';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { useRuntime } from '@/providers/RuntimeProvider';
+import { PENDING_DELETIONS } from '@/services/session/pendingDeletions';
+
+import { Notice } from '../components/Notice';
+
+export function PendingDeletionNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { sessionManager } = useRuntime();
+  if (useStoredValue(PENDING_DELETIONS).length === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={Clock}
+      title={t('settings.deletion.pending')}
+      message={t('settings.events.deletionPending')}
+      // After another failure this notice stays.
+      action={{
+        label: t('common.retry'),
+        onPress: () => sessionManager.resumeDeletion().catch(noop),
+      }}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/providers/LanguageProvider';
+
+import { Button } from '../components/Button';
+import { FieldError } from '../components/FieldError';
+import type { ContactForm } from './useContactForm';
+
+export function SaveContactButton({ form }: { form: ContactForm }): ReactNode {
+  const { t } = useTranslation();
+  const { formatError } = useFormatter();
+  const { saveError, isSaving, saveContact } = form;
+  const idleLabel = t(saveError ? 'common.retry' : 'settings.contact.save');
+  return (
+    <>
+      {saveError && (
+        <FieldError
+          message={t('settings.contact.notSaved', { reason: formatError(saveError.code) })}
+        />
+      )}
+      <Button
+        label={isSaving ? t('settings.contact.saving') : idleLabel}
+        isBusy={isSaving}
+        onPress={saveContact}
+      />
+    </>
+  );
+}
