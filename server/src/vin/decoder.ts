@@ -1,7 +1,6 @@
 import { getMaxModelYear, type DecodedVehicle, type VinSuggestion } from '@/core/schemas/vehicles';
 import uniq from 'lodash/uniq';
 
-
 import { findManufacturerMake } from './manufacturers';
 import { createPatternSources, type PatternMatch } from './patternSources';
 import { hasValidCheckDigit, isEuropeanVin, listCandidateYears } from './vinFields';

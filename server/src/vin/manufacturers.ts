@@ -1,7 +1,6 @@
 import type { VehicleResolver } from '@/core/vehicleResolver';
 import { decodeVIN } from 'universal-vin-decoder';
 
-
 /** What follows these names a factory or a second make: "Fiat 124 Spider made by Mazda". */
 const SECONDARY_CLAUSE = / (made by|built by|assembled by|includ|&|\().*/;
 

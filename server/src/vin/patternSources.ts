@@ -1,10 +1,8 @@
-import { matchesVinPattern, VIN_LENGTH } from '@/core/vin';
-import groupBy from 'lodash/groupBy';
+import { matchesVinPattern } from '@/core/vin';
 import once from 'lodash/once';
-import range from 'lodash/range';
 import { z } from 'zod';
 
-
+import { indexByVinPattern } from './patternIndex';
 import { findUsModelYear, isNorthAmericanVin } from './vinFields';
 import { listVpicEngines, listVpicModels } from './vpicPatterns';
 import { vinPatterns } from '../db/catalogueSchema';
@@ -22,7 +20,7 @@ export interface PatternMatch {
 }
 
 /** Lists the matches of `vin`. `candidateYears` are the readings of its year code, latest first. */
-export type PatternSource = (vin: string, candidateYears: number[]) => PatternMatch[];
+type PatternSource = (vin: string, candidateYears: number[]) => PatternMatch[];
 
 const gulfRowSchema = z.object({
   vin_pattern: z.string(),
@@ -34,16 +32,13 @@ const gulfRowSchema = z.object({
 const readGulfRows = once(() => readReferenceRows('vin-models-gulf.csv', gulfRowSchema));
 
 function createOperatorSource(catalogue: Database): PatternSource {
-  // Keyed by the characters before the first wildcard or set, so a decode tests only a few rows.
-  const getRowsByPrefix = cacheUntilWrite(catalogue, () =>
-    groupBy(catalogue.select().from(vinPatterns).all(), (row) => row.vinPattern.split(/[*?[]/)[0]),
+  const getRowIndex = cacheUntilWrite(catalogue, () =>
+    indexByVinPattern(catalogue.select().from(vinPatterns).all(), (row) => row.vinPattern),
   );
 
   return (vin, candidateYears) => {
-    const rowsByPrefix = getRowsByPrefix();
-    return range(VIN_LENGTH + 1)
-      .flatMap((prefixLength) => rowsByPrefix[vin.slice(0, prefixLength)] ?? [])
-      .filter((row) => matchesVinPattern(vin, row.vinPattern))
+    const listMatchingRows = getRowIndex();
+    return listMatchingRows(vin)
       .map((row) => ({
         make: row.make,
         model: row.model ?? undefined,
@@ -76,7 +71,7 @@ function listVpicMatches(vin: string, candidateYears: number[]): PatternMatch[] 
   return listVpicModels(vin, year).map((model) => ({ ...model, year, engines, isTrusted }));
 }
 
-/** Returns the sources in order of precedence. vPIC is last: it reads a Gulf Patrol as an Armada. */
+/** Returns the sources by precedence. vPIC is last: it reads a Gulf Patrol as an Armada. */
 export function createPatternSources(catalogue: Database): PatternSource[] {
   return [createOperatorSource(catalogue), listGulfMatches, listVpicMatches];
 }

@@ -1,7 +1,6 @@
 import { decodedVehicleSchema, vinDecodeRequestSchema } from '@/core/schemas/vehicles';
 import { createRoute, type OpenAPIHono } from '@hono/zod-openapi';
 
-
 import { createVinDecoder } from './decoder';
 import type { Dependencies } from '../dependencies';
 import { requireSession } from '../http/auth';

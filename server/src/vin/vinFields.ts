@@ -1,7 +1,6 @@
 import { MIN_MODEL_YEAR } from '@/core/schemas/vehicles';
 import sum from 'lodash/sum';
 
-
 const CYCLE_INDEX = 6;
 const CHECK_DIGIT_INDEX = 8;
 const YEAR_CODE_INDEX = 9;

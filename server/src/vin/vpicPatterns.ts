@@ -1,52 +1,43 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { matchesVinPattern } from '@/core/vin';
-import { parse } from 'csv-parse/sync';
-import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 
-
+import { indexByVinPattern } from './patternIndex';
 import { REFERENCE_DATA_DIRECTORY } from '../referenceData';
 
-/** Every vPIC pattern starts with a literal world manufacturer identifier (WMI). */
-const WMI_LENGTH = 3;
 /** vPIC's displacement of an electric motor. */
 const NO_DISPLACEMENT = '0.0L';
+/** Also splits a cell that names several models, such as `C70 / C30` or `"650i, Alpina B6"`. */
+const VALUE_SEPARATOR = /[" ]*[,/][" ]*/;
 
-export interface VpicModel {
-  make: string;
-  model: string;
-}
-
-/** The 35,000 rows stay unparsed text: a decode needs only the few that match. */
-const readLinesByWmi = memoize((fileName: string) => {
+/** Reads a file on first use. Its rows stay unparsed: a decode needs only the few that match. */
+const readLineIndex = memoize((fileName: string) => {
   const text = readFileSync(join(REFERENCE_DATA_DIRECTORY, fileName), 'utf8');
-  return groupBy(text.split(/\r?\n/), (line) => line.slice(0, WMI_LENGTH));
+  const lines = text.trim().split(/\r?\n/).slice(1);
+  return indexByVinPattern(lines, (line) => line.slice(0, line.indexOf(',')));
 });
 
-/** `line` starts with vin_pattern, and ends with year_from and year_to, which may be empty. */
-function matchesLine(line: string, vin: string, year: number): boolean {
-  const [pattern = '', ...cells] = line.split(',');
-  const [yearFrom, yearTo] = cells.slice(-2);
-  const isInRange = year >= Number(yearFrom) && (!yearTo || year <= Number(yearTo));
-  return isInRange && matchesVinPattern(vin, pattern);
+/** Returns the values between vin_pattern and year_from of each row for `vin` and `year`. */
+function listRowValues(fileName: string, vin: string, year: number): string[][] {
+  const listMatchingLines = readLineIndex(fileName);
+  return listMatchingLines(vin)
+    .map((line) => line.split(VALUE_SEPARATOR))
+    .filter((values) => {
+      const [yearFrom, yearTo] = values.slice(-2);
+      return year >= Number(yearFrom) && (!yearTo || year <= Number(yearTo));
+    })
+    .map((values) => values.slice(1, -2));
 }
 
-function listMatchingRecords(fileName: string, vin: string, year: number): string[][] {
-  const lines = readLinesByWmi(fileName)[vin.slice(0, WMI_LENGTH)] ?? [];
-  return parse(lines.filter((line) => matchesLine(line, vin, year)).join('\n'));
-}
-
-/** A row that names several models, such as "C70 / C30", yields each of them. */
-export function listVpicModels(vin: string, year: number): VpicModel[] {
-  return listMatchingRecords('vin-models-vpic.csv', vin, year).flatMap(
-    ([, make = '', models = '']) => models.split(/ ?[,/] ?/).map((model) => ({ make, model })),
+export function listVpicModels(vin: string, year: number): { make: string; model: string }[] {
+  return listRowValues('vin-models-vpic.csv', vin, year).flatMap(([make = '', ...models]) =>
+    models.map((model) => ({ make, model })),
   );
 }
 
 export function listVpicEngines(vin: string, year: number): string[] {
-  return listMatchingRecords('vin-engines-vpic.csv', vin, year)
-    .map(([, engine = '']) => engine)
+  return listRowValues('vin-engines-vpic.csv', vin, year)
+    .flat()
     .filter((engine) => engine !== NO_DISPLACEMENT);
 }
