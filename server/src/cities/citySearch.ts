@@ -8,7 +8,6 @@ import union from 'lodash/union';
 import uniq from 'lodash/uniq';
 import { z } from 'zod';
 
-
 import { getPhoneticKey, normalizeCityName, removeArticles } from './cityNames';
 import { readReferenceRows } from '../referenceData';
 

@@ -1,4 +1,3 @@
-
 import { cityQuerySchema, citySchema, type City } from '@/core/schemas/cities';
 import { createListSchema } from '@/core/schemas/common';
 import { normalizeText } from '@/core/text';

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { PHOTO_SIZES, type EncodedPhoto, type PhotoSize } from './photoEncoder';
 
-/** The calls on one photo are synchronous, so no request runs between a row's change and its files'. */
+/** The calls on one photo are synchronous, so its row and files change in one event loop turn. */
 interface MediaFiles {
   /** Returns null when the file is missing. */
   readPhoto(key: string, size: PhotoSize): Buffer<ArrayBuffer> | null;
@@ -14,7 +14,7 @@ interface MediaFiles {
   iterateKeys(): AsyncIterable<string>;
 }
 
-/** Stores photos as `<dataDirectory>/media/<key>.<size>.jpg`. A `key` must not come from a request. */
+/** Stores photos as `<dataDirectory>/media/<key>.<size>.jpg`. `key` must not be user input. */
 export function createMediaFiles(dataDirectory: string): MediaFiles {
   const directory = join(dataDirectory, 'media');
   mkdirSync(directory, { recursive: true, mode: 0o700 });

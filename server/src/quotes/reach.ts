@@ -3,7 +3,7 @@ import type { Coordinates } from '@/core/schemas/common';
 
 import type { StoreBranch } from '../stores/branchDirectory';
 
-export interface QuoteArea extends Coordinates {
+interface QuoteArea extends Coordinates {
   radiusKm: number;
 }
 

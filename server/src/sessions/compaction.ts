@@ -3,7 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { Database } from '../db/database';
 
 const CHECKPOINT_RETRY_DELAY_MS = 100;
-/** VACUUM blocks the event loop. Pausing this many times its duration caps it at 10% of the time. */
+/** VACUUM blocks the event loop. A pause of 9 times its duration caps it at 10% of the time. */
 const PAUSE_FACTOR = 9;
 
 /** Returns false, without waiting, while another connection such as a backup reads from the log. */

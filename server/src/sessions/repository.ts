@@ -12,7 +12,7 @@ import { generateToken, hashToken } from '../http/tokens';
 
 const PUBLIC_COLUMNS = omit(getTableColumns(sessions), 'tokenHash');
 
-export interface SessionRepository {
+interface SessionRepository {
   createSession(language: Language): Credentials;
   /** Throws `unauthorized` when the session was deleted after its request was authenticated. */
   getSession(sessionId: string): Session;

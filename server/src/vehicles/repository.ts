@@ -18,7 +18,7 @@ import { createSessionRepository } from '../sessions/repository';
 type VehicleRow = typeof vehicles.$inferSelect;
 
 /** Each method that takes `vehicleId` throws `not_found` unless the session owns that vehicle. */
-export interface VehicleRepository {
+interface VehicleRepository {
   listVehicles(sessionId: string): Vehicle[];
   getVehicleIdentity(sessionId: string, vehicleId: string): VehicleIdentity;
   createVehicle(sessionId: string, newVehicle: NewVehicle): Vehicle;

@@ -43,7 +43,7 @@ describe('the demo market', () => {
     );
   });
 
-  it('has the Camry brake pads that the README cites', () => {
+  it('has the featured Camry brake pads', () => {
     const { oeNumbers, barcode, imageUrls } = listRows(parts).find(
       ({ sku }) => sku === 'BP-TY-0418',
     );
