@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 
+import { createBackupCommands } from './backupCommands';
 import { createImportCommands } from './importCommands';
 import { createTokenCommands } from './tokenCommands';
 import { getStorageFailure } from '../db/storageFailure';
@@ -7,7 +8,11 @@ import { getStorageFailure } from '../db/storageFailure';
 const program = new Command('npm run admin --').description(
   'Operator commands for the data in DATA_DIRECTORY',
 );
-for (const command of [...createImportCommands(), ...createTokenCommands()]) {
+for (const command of [
+  ...createImportCommands(),
+  ...createTokenCommands(),
+  ...createBackupCommands(),
+]) {
   program.addCommand(command);
 }
 

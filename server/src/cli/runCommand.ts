@@ -1,7 +1,9 @@
 import { readConfig } from '../config';
+import type { Database } from '../db/database';
+import { getStorageFailure } from '../db/storageFailure';
 import { closeDependencies, openDependencies, type Dependencies } from '../dependencies';
 
-const LOCK_TIMEOUT_MS = 10_000;
+const LOCK_TIMEOUT_MS = 3000;
 
 /** Runs `command` on the databases that the environment selects, and closes them afterwards. */
 export async function runCommand(
@@ -13,6 +15,17 @@ export async function runCommand(
   try {
     await command(dependencies);
   } finally {
+    truncateLog(dependencies.catalogue);
     closeDependencies(dependencies);
+  }
+}
+
+/** The write-ahead log of an import, even a failed one, stays on disk while the server runs. */
+function truncateLog(database: Database): void {
+  try {
+    database.$client.pragma('wal_checkpoint(TRUNCATE)');
+  } catch (error) {
+    // On a full disk, what was committed stays safe in the log.
+    if (!getStorageFailure(error as Error)) throw error;
   }
 }

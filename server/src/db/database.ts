@@ -37,6 +37,20 @@ export function openDatabase(dataDirectory: string, name: DatabaseName): Databas
   return database;
 }
 
+/** Runs `action` on a connection of its own to an existing database, without migrating it. */
+export function runOnDatabaseFile<Result>(
+  directory: string,
+  name: DatabaseName,
+  action: (client: Sqlite.Database) => Result,
+): Result {
+  const client = new Sqlite(getDatabasePath(directory, name), { fileMustExist: true });
+  try {
+    return action(client);
+  } finally {
+    client.close();
+  }
+}
+
 /** Throws when the database has a migration that is later than all of this release's. */
 export function assertKnownSchema(client: Sqlite.Database, name: DatabaseName): void {
   if (!client.prepare("SELECT 1 FROM sqlite_schema WHERE name = '__drizzle_migrations'").get()) {
@@ -46,7 +60,7 @@ export function assertKnownSchema(client: Sqlite.Database, name: DatabaseName): 
   const latestTime = Math.max(...migrations.map((migration) => migration.folderMillis));
   if (client.prepare('SELECT 1 FROM __drizzle_migrations WHERE created_at > ?').get(latestTime)) {
     throw new Error(
-      `${client.name} was written by a newer release of Samoola. ` +
+      `The ${name} database was written by a newer release of Samoola. ` +
         'Run that release, or restore a backup from before the upgrade.',
     );
   }

@@ -37,6 +37,11 @@ export async function importRows(
       const fix = 'has no header. Put quotes around a value that contains the delimiter';
       return describeCellError(rowNumber, `column ${lastIndex + 1}`, cells[lastIndex], fix);
     }
+    const unclosedIndex = cells.findIndex(hasUnclosedQuote);
+    if (unclosedIndex !== -1) {
+      const fix = 'opens a quote that encloses the next rows. Close or remove the quote';
+      return describeCellError(rowNumber, `column ${unclosedIndex + 1}`, cells[unclosedIndex], fix);
+    }
     const row = new Row(rowNumber, (field) => getCell(cells, field));
     return tryImportRow(importer.importRow, row, describeColumn);
   }
@@ -54,4 +59,9 @@ export async function importRows(
     }
   }
   return errors;
+}
+
+/** The parser keeps an opening quote when the next quote does not end a cell. */
+function hasUnclosedQuote(cell: Cell): boolean {
+  return typeof cell === 'string' && cell.startsWith('"') && /[\r\n]/.test(cell);
 }

@@ -70,7 +70,9 @@ export function requireValue<Value>(field: Field, value: Value | null | undefine
 /** Trims `cell`. Returns null when it is empty. */
 export function cleanCell(cell: Cell | null): Cell | null {
   if (typeof cell !== 'string') return cell;
-  const text = removeInvisibleCharacters(cell).trim();
+  // A CSV parser leaves the quotes of a cell that has a space before them.
+  const unquotedText = cell.startsWith(' "') ? cell.replace(/^ "(.*)"$/, '$1') : cell;
+  const text = removeInvisibleCharacters(unquotedText).trim();
   return EMPTY_TEXT.test(text) ? null : text;
 }
 

@@ -18,7 +18,7 @@ const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|NUM!|NULL!|DIV\/0!|#+)$/;
 /** `="0123"` and `'0123`, by which exports stop a spreadsheet from reading text as a number. */
 const TEXT_MARKER = /^(?:="(.*)"|'(.*))$/;
 const OE_NUMBER_SEPARATOR = /[;,|؛،\r\n]|\s\/\s/;
-/** A slash separates whole numbers. Before a shorter piece, as in 03F145701G/M, it is a range. */
+/** A slash or space separates only whole numbers: not those of 03F145701G/M or A 000 420 30 02. */
 const MIN_WHOLE_OE_NUMBER_LENGTH = 7;
 const IMAGE_URL_SEPARATOR = /[;|؛\r\n]|[,\s]+(?=https?:\/\/)/i;
 
@@ -61,7 +61,7 @@ export function parseBarcode(cell: Cell): string {
 export function parseOeNumbers(cell: Cell): string[] {
   if (typeof cell === 'number' || SCIENTIFIC_NOTATION.test(cell)) return [parseIdentifier(cell)];
   const oeNumbers = splitList(cell, OE_NUMBER_SEPARATOR).flatMap((text) => {
-    const pieces = splitList(text, /\//);
+    const pieces = splitList(text, /[/ ]/);
     return pieces.every((piece) => piece.length >= MIN_WHOLE_OE_NUMBER_LENGTH) ? pieces : text;
   });
   return uniqBy(oeNumbers.map(parseIdentifier), normalizePartNumber);
