@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import type { VehicleMake } from '@/core/schemas/vehicles';
 import once from 'lodash/once';
 
-import { readDictionary } from './analysis/dictionaryFiles';
+import type { Dictionary } from './analysis/dictionaryFiles';
 
 const ANALYSIS_DIRECTORY = join(__dirname, 'analysis');
 const CORE_DIRECTORY = join(__dirname, '..', '..', '..', 'src', 'core');
@@ -17,10 +17,10 @@ const hashAnalyser = once((): string => {
     ...CORE_FILE_NAMES.map((fileName) => join(CORE_DIRECTORY, fileName)),
   ];
   const sources = sourcePaths.sort().map((path) => readFileSync(path, 'utf8'));
-  return hash('sha256', JSON.stringify([sources, readDictionary()]));
+  return hash('sha256', JSON.stringify(sources));
 });
 
-/** Hashes what decides the content of the index: the analyser's source, the dictionary, `makes`. */
-export function computeFingerprint(makes: VehicleMake[]): string {
-  return hash('sha256', hashAnalyser() + JSON.stringify(makes));
+/** Hashes what decides the content of the index: the analyser's source and its word lists. */
+export function computeFingerprint(dictionary: Dictionary, makes: VehicleMake[]): string {
+  return hash('sha256', JSON.stringify([hashAnalyser(), dictionary, makes]));
 }

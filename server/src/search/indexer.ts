@@ -3,11 +3,14 @@ import chunk from 'lodash/chunk';
 
 import type { Dependencies } from '../dependencies';
 import { getAnalyser } from './analysis/analyser';
+import { readDictionary } from './analysis/dictionaryFiles';
 import { listHeadConcepts } from './analysis/headPhrase';
 import { computeFingerprint } from './fingerprint';
 import { createIndexWriter } from './storage/indexWriter';
 
 const BATCH_PART_COUNT = 2000;
+/** The index is merged into one segment after a change to more than this share of the parts. */
+const MIN_MERGED_CHANGE_RATIO = 0.02;
 
 export interface SearchIndexer {
   /**
@@ -33,6 +36,11 @@ export function createSearchIndexer({ catalogue, vehicleResolver }: Dependencies
     // FTS5 writes a new segment each time a row id is lower than the previous one.
     const sortedRowIds = [...new Set(partRowIds)].sort((first, second) => first - second);
     for (const batch of chunk(sortedRowIds, BATCH_PART_COUNT)) writeBatch(batch);
+    const partCount = Number(client.prepare('SELECT count(*) FROM parts').pluck().get());
+    // A query seeks each of its tokens in every segment, and a large change leaves many segments.
+    if (sortedRowIds.length > partCount * MIN_MERGED_CHANGE_RATIO) {
+      client.exec("INSERT INTO search_tokens (search_tokens) VALUES ('optimize')");
+    }
   }
 
   function rebuildIndex(fingerprint: string): void {
@@ -56,7 +64,7 @@ export function createSearchIndexer({ catalogue, vehicleResolver }: Dependencies
       return concepts.find((concept) => concept.category !== 'other')?.category ?? 'other';
     },
     rebuildIfOutdated() {
-      const fingerprint = computeFingerprint(vehicleResolver.makes);
+      const fingerprint = computeFingerprint(readDictionary(), vehicleResolver.makes);
       const storedFingerprint = client
         .prepare('SELECT fingerprint FROM search_state')
         .pluck()

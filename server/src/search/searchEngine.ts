@@ -1,10 +1,16 @@
 import type { Part } from '@/core/schemas/parts';
-import type { SearchPage, SearchQuery, SearchResult } from '@/core/schemas/search';
+import {
+  MAX_QUERY_LENGTH,
+  type SearchPage,
+  type SearchQuery,
+  type SearchResult,
+} from '@/core/schemas/search';
 import { normalizeText } from '@/core/text';
 import compact from 'lodash/compact';
 import map from 'lodash/map';
 
 import type { Dependencies } from '../dependencies';
+import { HttpError } from '../http/errors';
 import { createPartLoader } from '../parts/partLoader';
 import type { PartScope } from '../parts/partScope';
 import { getAnalyser } from './analysis/analyser';
@@ -16,7 +22,17 @@ import { createCategoryCondition, createOfferCondition } from './storage/conditi
 import { createIndexReader } from './storage/indexReader';
 import { createVocabulary } from './storage/vocabulary';
 
-export type SearchParts = (query: SearchQuery, scope: PartScope) => SearchPage;
+type SearchParts = (query: SearchQuery, scope: PartScope) => SearchPage;
+
+/** Normalisation expands a ligature to as many as 18 letters, so the limit is checked again. */
+function normalizeQueryText(q: string): string {
+  const query = normalizeText(q);
+  if (query.length > MAX_QUERY_LENGTH) {
+    const message = `q: must be at most ${MAX_QUERY_LENGTH} characters, received ${query.length}`;
+    throw new HttpError('invalid_input', message);
+  }
+  return query;
+}
 
 export function createSearchEngine({ catalogue, vehicleResolver }: Dependencies): SearchParts {
   const analyser = getAnalyser(vehicleResolver.makes);
@@ -34,7 +50,7 @@ export function createSearchEngine({ catalogue, vehicleResolver }: Dependencies)
 
   function searchParts({ q, mode, category, cursor }: SearchQuery, scope: PartScope): SearchPage {
     const start = cursor ? decodeCursor(cursor) : FIRST_PAGE;
-    const query = normalizeText(q);
+    const query = normalizeQueryText(q);
     const plan = query
       ? planSearch(context, query, mode, scope.vehicle)
       : planListing(category, scope.vehicle);

@@ -4,7 +4,7 @@ import minBy from 'lodash/minBy';
 import { findReadings } from './completion';
 import type { QueryContext } from './context';
 import { listPhraseTexts, omitPhrases } from './omission';
-import { planEmbeddedNumber, planExactNumber, planNumberPrefix } from './pastedNumber';
+import { planEmbeddedNumber, planExactNumber, planLooseNumber } from './pastedNumber';
 import { rankReadings } from './ranking';
 import { parseReading, type Reading } from './reading';
 import type { SearchPlan } from './searchPlan';
@@ -65,7 +65,7 @@ export function planNameSearch(
   return (
     planExactNumber(context, query) ??
     planAllWords([typedText]) ??
-    planNumberPrefix(context, query) ??
+    planLooseNumber(context, query) ??
     planEmbeddedNumber(context, query) ??
     planChangedText()
   );

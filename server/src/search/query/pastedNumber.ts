@@ -1,3 +1,5 @@
+import union from 'lodash/union';
+
 import type { QueryContext } from './context';
 import { listPhraseTexts } from './omission';
 import { matchReading, parseReading } from './reading';
@@ -10,6 +12,8 @@ import type { NumberTier } from '../storage/indexReader';
 
 /** A shorter code, such as H7 or 5W30, is more likely a word of a name. */
 const MIN_NUMBER_LENGTH = 5;
+/** Consecutive words with a digit, as in "04465 33450". */
+const SPACED_NUMBER = /[^\s\d]*\d\S*( [^\s\d]*\d\S*)+/g;
 
 interface ExactNumber {
   tier: NumberTier;
@@ -35,14 +39,16 @@ export function planExactNumber(context: QueryContext, query: string): SearchPla
   return exactNumber && { tiers: [exactNumber.tier] };
 }
 
-export function planNumberPrefix({ index }: QueryContext, query: string): SearchPlan | undefined {
+/** For a query that no name matches: the start of a number, or all of a short or digitless one. */
+export function planLooseNumber({ index }: QueryContext, query: string): SearchPlan | undefined {
   const tier = { key: getNumberKey(query), kind: null };
-  return canBeNumber(query) && index.findFirstHit(tier) ? { tiers: [tier] } : undefined;
+  const match = index.findFirstHit(tier)?.matchedNumber;
+  return match && (canBeNumber(query) || !match.isPartial) ? { tiers: [tier] } : undefined;
 }
 
 /** Finds a number among other words. Those that its part lacks are reported as omitted. */
 export function planEmbeddedNumber(context: QueryContext, query: string): SearchPlan | undefined {
-  for (const segment of query.split(' ')) {
+  for (const segment of union(query.match(SPACED_NUMBER), query.split(' '))) {
     const exactNumber = findExactNumber(context, segment);
     if (!exactNumber) continue;
     const otherText = query.replaceAll(segment, '');

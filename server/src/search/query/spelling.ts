@@ -70,7 +70,7 @@ function listSplits(context: QueryContext, word: string): string[] {
   return range(MIN_SPLIT_WORD_LENGTH, word.length - MIN_SPLIT_WORD_LENGTH + 1)
     .map((index) => [word.slice(0, index), word.slice(index)])
     .filter((halves) => halves.every((half) => isKnownWord(context, half)))
-    .map((halves) => halves.join(' '));
+    .map((halves) => separateJoinedTerms(context, halves.join(' ')));
 }
 
 function listCorrections(context: QueryContext, { forms }: Word): string[] {

@@ -19,7 +19,7 @@ const IS_PRICED_OFFER = 'priced.part_row_id = hit.part_row_id AND priced.price_m
 const NEAREST_CURRENCY = `(
   SELECT priced.currency FROM offers AS priced JOIN branches ON branches.id = priced.branch_id
   WHERE ${IS_PRICED_OFFER}
-  ORDER BY ${BRANCH_DISTANCE}, priced.branch_id, priced.condition LIMIT 1)`;
+  ORDER BY ${BRANCH_DISTANCE}, priced.currency LIMIT 1)`;
 const MOST_COMMON_CURRENCY = `(
   SELECT priced.currency FROM offers AS priced WHERE ${IS_PRICED_OFFER}
   GROUP BY priced.currency ORDER BY count(*) DESC, priced.currency LIMIT 1)`;
