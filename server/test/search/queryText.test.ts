@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { MAX_QUERY_LENGTH } from '@/core/schemas/search';
+import { normalizeText } from '@/core/text';
 import * as fc from 'fast-check';
 
 import { buildRule, createCatalogue } from './catalogue';
