@@ -129,7 +129,9 @@ function indexColumns(
 
 function describeMissingColumns(candidates: Candidate[], { columns = {} }: ImportOptions): string {
   const closestCandidate = maxBy(candidates, ({ matches }) => matches.length);
-  if (!closestCandidate) return 'The file is empty. It must have a header row.';
+  if (!closestCandidate) {
+    return 'The file is empty, or its first row does not end. It must have a header row.';
+  }
   const { rowNumber, titles, missingGroups } = closestCandidate;
   const missingNames = missingGroups.map((group) =>
     group.map((field) => (field in columns ? `"${columns[field]}"` : field)).join(' or '),

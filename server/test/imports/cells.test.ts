@@ -106,6 +106,7 @@ describeParser('parseCurrency', parseCurrency, [
 describeParser('parseIdentifier', parseIdentifier, [
   ['007315', '007315'],
   ['="007315"', '007315'],
+  ['007315\0', '007315'],
   ['865201E000', '865201E000'],
   ['8.65E+05', /rounded by a spreadsheet/],
   ['#REF!', /spreadsheet error/],

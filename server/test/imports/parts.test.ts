@@ -22,6 +22,14 @@ describe('importing parts', () => {
     assert.deepEqual(counts, { added: 0, updated: 0, unchanged: 1, repeated: 1 });
   });
 
+  it('adds no second part for a SKU in another case', async () => {
+    const { importText } = await createImportFixture('parts');
+
+    const { counts } = await importText('parts', 'sku,name\nbp-1001,Pads\nF-1,Filter\nf-1,Filter');
+
+    assert.deepEqual(counts, { added: 1, updated: 1, unchanged: 0, repeated: 1 });
+  });
+
   it('keeps the value of a column that the file lacks', async () => {
     const { importText, listParts } = await createImportFixture('parts');
 

@@ -32,6 +32,15 @@ describe('importing stores', () => {
     });
   }
 
+  it('adds no second branch for ids in another case', async () => {
+    const { importText } = await createImportFixture();
+    const upperCaseRow = buildBranchRow({ store_id: 'NOOR', branch_id: 'NOOR-MAIN' });
+
+    const { counts } = await importText('stores', formatCsv(buildBranchRow(), upperCaseRow));
+
+    assert.equal(counts.added, 1);
+  });
+
   it('rejects an invalid phone number', async () => {
     const { importText } = await createImportFixture();
     const content = formatCsv(buildBranchRow({ phone: '12345' }));

@@ -23,10 +23,13 @@ const MIN_WHOLE_OE_NUMBER_LENGTH = 7;
 const IMAGE_URL_SEPARATOR = /[;|؛\r\n]|[,\s]+(?=https?:\/\/)/i;
 
 export function parseText(cell: Cell): string {
-  const text = String(cell).replace(/\s+/g, ' ').normalize('NFC');
+  const text = String(cell)
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize('NFC');
   if (FORMULA_ERROR.test(text)) throw new CellError('is a spreadsheet error. Enter the value');
-  if (text.length > MAX_TEXT_LENGTH) {
-    throw new CellError(`must be at most ${MAX_TEXT_LENGTH} characters`);
+  if (text === '' || text.length > MAX_TEXT_LENGTH) {
+    throw new CellError(`must be 1 to ${MAX_TEXT_LENGTH} characters`);
   }
   return text;
 }
@@ -34,7 +37,10 @@ export function parseText(cell: Cell): string {
 /** Reads an id, SKU or part number as text, so that leading zeros and letters survive. */
 export function parseIdentifier(cell: Cell): string {
   if (typeof cell === 'string' && PLAIN_IDENTIFIER.test(cell)) return cell;
-  const identifier = normalizeDigits(parseText(cell)).replace(TEXT_MARKER, '$1$2');
+  const identifier = normalizeDigits(parseText(cell).normalize('NFKC')).replace(
+    TEXT_MARKER,
+    '$1$2',
+  );
   const isRounded = typeof cell === 'number' && cell > MAX_EXACT_SHEET_NUMBER;
   if (isRounded || SCIENTIFIC_NOTATION.test(identifier)) {
     throw new CellError(

@@ -11,6 +11,7 @@ import type { Dependencies } from '../../dependencies';
 import { createSearchIndexer } from '../../search/indexer';
 import { findCategory } from '../cells/choices';
 import { parseBarcode, parseImageUrls, parseOeNumbers, parseText } from '../cells/text';
+import { createSkuSpellingResolver } from '../keySpellings';
 import { prepareFind, prepareSave } from '../queries';
 import { createRecordRemover } from '../recordRemover';
 import { createPartResolver, readPartKey, type PartKey } from '../references';
@@ -81,6 +82,7 @@ function createImporter(dependencies: Dependencies): RowImporter {
   const findById = prepareFind(catalogue, parts, ['id']);
   const findBySku = prepareFind(catalogue, parts, ['sku']);
   const savePart = prepareSave(catalogue, parts, ['rowId']);
+  const resolveSpelling = createSkuSpellingResolver(catalogue);
   const counts = createRowCounts();
   /** Each part of the file by `rowId`, as it was before the import. Null for an added part. */
   const originalParts = new Map<number, PartRecord | null>();
@@ -126,7 +128,8 @@ function createImporter(dependencies: Dependencies): RowImporter {
   }
 
   function importRow(row: Row): void {
-    const key = readPartKey(row);
+    const { partId, sku } = readPartKey(row);
+    const key = { partId, sku: sku && resolveSpelling(sku) };
     const storedPart = findStoredPart(key);
     const isRepeated = storedPart !== undefined && originalParts.has(storedPart.rowId);
     const rowPart = buildPart(row, key, storedPart);

@@ -3,6 +3,7 @@ import type { Dependencies } from '../../dependencies';
 import { parseCoordinate } from '../cells/numbers';
 import { createPhoneParser } from '../cells/phones';
 import { parseIdentifier, parseText } from '../cells/text';
+import { createIdSpellingResolver } from '../keySpellings';
 import { createRecordWriter } from '../recordWriter';
 import { FieldError, type Row } from '../row';
 import { createRowCounts, type ImportFormat, type RowImporter } from '../types';
@@ -26,6 +27,8 @@ export const storeFormat: ImportFormat = {
 function createImporter({ catalogue }: Dependencies): RowImporter {
   const counts = createRowCounts();
   const parseStorePhone = createPhoneParser();
+  const resolveStoreId = createIdSpellingResolver(catalogue, 'stores');
+  const resolveBranchId = createIdSpellingResolver(catalogue, 'branches');
   const writeStore = createRecordWriter(catalogue, {
     table: stores,
     columnNames: ['id'],
@@ -40,8 +43,8 @@ function createImporter({ catalogue }: Dependencies): RowImporter {
   });
 
   function importRow(row: Row): void {
-    const storeId = row.readRequired('store_id', parseIdentifier);
-    const branchId = row.readRequired('branch_id', parseIdentifier);
+    const storeId = resolveStoreId(row.readRequired('store_id', parseIdentifier));
+    const branchId = resolveBranchId(row.readRequired('branch_id', parseIdentifier));
     const location = {
       lat: row.readRequired('lat', (cell) => parseCoordinate(cell, 90)),
       lng: row.readRequired('lng', (cell) => parseCoordinate(cell, 180)),
