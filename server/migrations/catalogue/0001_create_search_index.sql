@@ -8,6 +8,9 @@ CREATE VIRTUAL TABLE `search_tokens` USING fts5(
 	tokenize = "ascii tokenchars ':/-+.'"
 );
 --> statement-breakpoint
+-- An intersection skips whole pages of a token's parts, so small pages let it skip more.
+INSERT INTO `search_tokens` (`search_tokens`, `rank`) VALUES ('pgsz', 256);
+--> statement-breakpoint
 CREATE TABLE `search_numbers` (
 	`key` text NOT NULL,
 	`part_row_id` integer NOT NULL,

@@ -31,6 +31,7 @@ export function createSearchIndexer({ catalogue, vehicleResolver }: Dependencies
   const client = catalogue.$client;
   const analyser = getAnalyser(vehicleResolver.makes);
   const writeBatch = createIndexWriter(catalogue, analyser);
+  const fingerprintQuery = client.prepare('SELECT fingerprint FROM search_state').pluck();
 
   function reindexParts(partRowIds: Iterable<number>): void {
     // FTS5 writes a new segment each time a row id is lower than the previous one.
@@ -65,12 +66,8 @@ export function createSearchIndexer({ catalogue, vehicleResolver }: Dependencies
     },
     rebuildIfOutdated() {
       const fingerprint = computeFingerprint(readDictionary(), vehicleResolver.makes);
-      const storedFingerprint = client
-        .prepare('SELECT fingerprint FROM search_state')
-        .pluck()
-        .get();
-      if (storedFingerprint !== fingerprint)
-        client.transaction(rebuildIndex).immediate(fingerprint);
+      if (fingerprintQuery.get() === fingerprint) return;
+      client.transaction(rebuildIndex).immediate(fingerprint);
     },
   };
 }

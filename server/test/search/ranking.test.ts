@@ -62,6 +62,7 @@ describe('positions', () => {
 
   for (const [query, name] of [
     ['front brake pads', 'Rear brake pads'],
+    ['frnot brake pads', 'Rear brake pads'],
     ['مراية يسار', 'مراية يمين'],
     ['driver side mirror', 'Right mirror'],
     ['شبك امامي', 'شبك خلفي'],

@@ -50,6 +50,7 @@ describe('correction', () => {
     ['a word before an unfinished one', 'battrey var', 'battery var', BATTERY],
     ['a missing space in a term', 'فلترزيت', 'فلتر زيت', OIL_FILTER],
     ['a missing space between other words', 'فحماتكامري', 'فحمات كامري', PADS],
+    ['an extra space', 'bat tery', 'battery', BATTERY],
     ['a missing space before a year', 'camry2018', 'Camry 2018', PADS],
     ['one word, and restores the spelling of the rest', 'فخمات اماميه', 'فحمات أمامية', PADS],
   ]) {

@@ -54,7 +54,8 @@ function createAnalyser(makes: VehicleMake[]): Analyser {
   function listCandidates(textWords: Word[]): PhraseCandidate[] {
     const textForms = textWords.map((word) => word.forms);
     const candidates: PhraseCandidate[] = [];
-    for (const wordIndex of textWords.keys()) {
+    for (const [wordIndex, { isTermWord, isVehiclePrefix }] of textForms.entries()) {
+      if (!isTermWord && !isVehiclePrefix) continue;
       const maxEndIndex = Math.min(wordIndex + MAX_PHRASE_WORD_COUNT, textWords.length);
       for (let endIndex = wordIndex + 2; endIndex <= maxEndIndex; endIndex++) {
         const forms = textForms.slice(wordIndex, endIndex);

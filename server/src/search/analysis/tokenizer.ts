@@ -1,21 +1,26 @@
 import { normalizeText } from '@/core/text';
 
-const ARABIC_LETTER = String.raw`(?=\p{L})\p{Script_Extensions=Arabic}`;
-const OTHER_LETTER_OR_DIGIT = String.raw`(?!\p{Script_Extensions=Arabic})\p{L}|\p{N}`;
+const ARABIC_LETTER = String.raw`[\p{L}&&\p{Script_Extensions=Arabic}]`;
+const OTHER_LETTER_OR_DIGIT = String.raw`[\p{N}[\p{L}--\p{Script_Extensions=Arabic}]]`;
 const MARK_OR_INVISIBLE = String.raw`[\p{M}\p{Cf}]`;
-const DECIMAL_POINT = String.raw`(?<=\p{N})\.(?=\p{N})`;
+/** The point of 1.6 and the dash of 5W-30. */
+const INNER_SEPARATOR = String.raw`(?:(?<=\p{N})\.|(?<=\d[A-Za-z]{1,2})-)(?=\p{N})`;
+
+const ARABIC_WORD = `${ARABIC_LETTER}[${ARABIC_LETTER}${MARK_OR_INVISIBLE}]*`;
+const LETTERS_AND_DIGITS = `${OTHER_LETTER_OR_DIGIT}[${OTHER_LETTER_OR_DIGIT}${MARK_OR_INVISIBLE}]*`;
+const OTHER_WORD = `${LETTERS_AND_DIGITS}(?:${INNER_SEPARATOR}${LETTERS_AND_DIGITS})*`;
 const SLASHED_ABBREVIATION = String.raw`[A-Za-z]/[A-Za-z]\b`;
 
-/** A/C is one word. A word ends where Arabic letters meet digits or another script, as in النتراAD. */
-const WORD = new RegExp(
-  `${SLASHED_ABBREVIATION}|${ARABIC_LETTER}(?:${ARABIC_LETTER}|${MARK_OR_INVISIBLE})*|` +
-    `(?:${OTHER_LETTER_OR_DIGIT})(?:${OTHER_LETTER_OR_DIGIT}|${MARK_OR_INVISIBLE}|${DECIMAL_POINT})*`,
-  'gu',
-);
+/** A/C is one word. A word ends where Arabic letters meet digits or another script: النتراAD. */
+const WORD = new RegExp([SLASHED_ABBREVIATION, ARABIC_WORD, OTHER_WORD].join('|'), 'gv');
 
 /** Returns each word of `text` as it is written, with its index in UTF-16 code units. */
 export function splitWords(text: string): { text: string; start: number }[] {
-  return Array.from(text.matchAll(WORD), (match) => ({ text: match[0], start: match.index }));
+  const words = [];
+  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+    words.push({ text: match[0], start: match.index });
+  }
+  return words;
 }
 
 /** A compatibility character can expand to punctuation, as ½ does, which is removed. */

@@ -50,16 +50,23 @@ export function planNameSearch(
     return { ...createPlan(text, [reading]), omittedWords };
   }
 
-  /** When words must be omitted, a correction is used only if it saves one of them. */
+  function countUnrecognisedPhrases(text: string): number {
+    return analyser.listPhrases(text).filter((phrase) => !isRecognised(phrase)).length;
+  }
+
+  /** A correction to a listed word stands even if it is omitted: "frnot" must exclude rear. */
+  function planFewestOmissions(texts: string[]): SearchPlan | undefined {
+    const lowestCount = Math.min(...texts.map(countUnrecognisedPhrases));
+    const plans = texts
+      .filter((text) => countUnrecognisedPhrases(text) === lowestCount)
+      .slice(0, MAX_OMISSION_ATTEMPT_COUNT)
+      .map(planFewerWords);
+    return minBy(plans, (plan) => plan?.omittedWords?.length);
+  }
+
   function planChangedText(): SearchPlan | undefined {
     const correctedTexts = listCorrectedTexts(context, typedText);
-    return (
-      planAllWords(correctedTexts) ??
-      minBy(
-        [typedText, ...correctedTexts.slice(0, MAX_OMISSION_ATTEMPT_COUNT)].map(planFewerWords),
-        (plan) => plan?.omittedWords?.length,
-      )
-    );
+    return planAllWords(correctedTexts) ?? planFewestOmissions([typedText, ...correctedTexts]);
   }
 
   return (

@@ -1,9 +1,8 @@
 import type { VehicleIdentity } from '@/core/compatibility';
 import difference from 'lodash/difference';
-import uniq from 'lodash/uniq';
 
 import { matchAll, matchAny, matchExcept, matchToken } from './matchExpression';
-import { matchReading, matchReadingAsHead, type Reading } from './reading';
+import { listMentionExpressions, matchReading, matchReadingAsHead, type Reading } from './reading';
 import type { Analyser } from '../analysis/analyser';
 import { listWordTokens } from '../analysis/phrase';
 import { toCompatibilityToken } from '../analysis/tokens';
@@ -52,17 +51,22 @@ export function rankReadings(
   readings: Reading[],
   vehicle: VehicleIdentity | null,
 ): TokenTier[] {
-  const [bestReading] = readings;
+  const [bestReading, ...otherReadings] = readings;
   if (!bestReading) return [];
+  const bestExpression = matchReadingAsHead(bestReading);
   const wordingTokens = listWordingTokens(analyser, bestReading);
-  // Each expression matches all that the one before it does.
-  const expressions = uniq([
-    matchReadingAsHead(bestReading),
-    matchAny(readings.map(matchReadingAsHead)),
-    matchAny(readings.map(matchReading)),
-  ]);
-  return expressions
-    .map((expression, index) => matchExcept(expression, expressions.slice(0, index).slice(-1)))
-    .flatMap((expression) => splitByConfirmation(expression, vehicle))
-    .flatMap((tier) => splitByWording(tier, wordingTokens));
+  const bestTiers = splitByConfirmation(bestExpression, vehicle).flatMap((tier) =>
+    splitByWording(tier, wordingTokens),
+  );
+  const laterExpressions =
+    otherReadings.length === 0
+      ? listMentionExpressions(bestReading)
+      : [
+          matchExcept(matchAny(otherReadings.map(matchReadingAsHead)), [bestExpression]),
+          matchExcept(matchAny(readings.map(matchReading)), readings.map(matchReadingAsHead)),
+        ];
+  return [
+    ...bestTiers,
+    ...laterExpressions.flatMap((expression) => splitByConfirmation(expression, vehicle)),
+  ];
 }

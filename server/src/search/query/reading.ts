@@ -117,3 +117,9 @@ export function matchReadingAsHead(reading: Reading): string {
   const headClause = matchAny(headTokens.map(matchToken));
   return matchExcept(matchAll([headClause, ...otherClauses]), listExclusions(reading));
 }
+
+/** Matches the parts of `matchReading` that `matchReadingAsHead` does not. Empty without any. */
+export function listMentionExpressions(reading: Reading): string[] {
+  const headExpressions = listHeadTokens(reading).map(matchToken);
+  return headExpressions.length === 0 ? [] : [matchExcept(matchReading(reading), headExpressions)];
+}

@@ -1,6 +1,7 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
+import without from 'lodash/without';
 
 import { listCompletions } from './completion';
 import type { QueryContext } from './context';
@@ -8,7 +9,7 @@ import { matchToken } from './matchExpression';
 import type { Analyser } from '../analysis/analyser';
 import type { Word } from '../analysis/phrase';
 import { removeArticle } from '../analysis/stemmer';
-import { isArabic, isYear } from '../analysis/tokenizer';
+import { isArabic, isYear, splitWords } from '../analysis/tokenizer';
 
 const ARABIC_LETTERS = [...'ابتثجحخدذرزسشصضطظعغفقكلمنهويء'];
 const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
@@ -18,7 +19,7 @@ const EDITABLE_WORD = /^\p{L}{3,20}$/u;
 const SPLITTABLE_WORD = /^\p{L}{3}.{1,30}$/u;
 const MIN_SPLIT_WORD_LENGTH = 2;
 const MAX_CORRECTED_WORD_COUNT = 3;
-const MAX_CORRECTED_TEXT_COUNT = 12;
+const MAX_CORRECTED_TEXT_COUNT = 8;
 
 /** Returns `text` with each word for which `getReplacement` returns a string replaced by it. */
 function replaceWords(
@@ -83,6 +84,22 @@ function listCorrections(context: QueryContext, { forms }: Word): string[] {
   ]);
 }
 
+/** Returns each text in which one of `unknownWords` and a neighbour make a known word: 5w 30. */
+function listJoinedTexts(
+  context: QueryContext,
+  text: string,
+  words: Word[],
+  unknownWords: Word[],
+): string[] {
+  return words.flatMap((word, index) => {
+    const nextWord = words[index + 1];
+    if (!nextWord || ![word, nextWord].some((half) => unknownWords.includes(half))) return [];
+    const joinedText = word.text + nextWord.text;
+    const isJoinable = splitWords(joinedText).length === 1 && isKnownWord(context, joinedText);
+    return isJoinable ? text.slice(0, word.end) + text.slice(nextWord.start) : [];
+  });
+}
+
 /** Returns the ways to correct the unknown words of `text`, the most likely first. */
 export function listCorrectedTexts(context: QueryContext, text: string): string[] {
   const { analyser } = context;
@@ -92,7 +109,7 @@ export function listCorrectedTexts(context: QueryContext, text: string): string[
     .slice(0, MAX_CORRECTED_WORD_COUNT);
   let texts = [text];
   // From the end, so that a replacement does not move the words that are still to be replaced.
-  for (const word of unknownWords.reverse()) {
+  for (const word of unknownWords.toReversed()) {
     const isUnfinished = word === words.at(-1) && listCompletions(context, word).length > 0;
     const replacements = [...(isUnfinished ? [word.text] : []), ...listCorrections(context, word)];
     if (replacements.length === 0) continue;
@@ -103,5 +120,5 @@ export function listCorrectedTexts(context: QueryContext, text: string): string[
     texts = sortBy(candidates, (candidate) => analyser.listPhrases(candidate).length);
     texts = texts.slice(0, MAX_CORRECTED_TEXT_COUNT);
   }
-  return texts.filter((candidate) => candidate !== text);
+  return [...listJoinedTexts(context, text, words, unknownWords), ...without(texts, text)];
 }
