@@ -27,7 +27,7 @@ interface LoadedParts {
   stores: Store[];
 }
 
-export interface PartLoader {
+interface PartLoader {
   /** Returns the part with all of its offers. */
   findPart(partId: string, scope: PartScope): Part | undefined;
   /** Returns the parts in the order of `partRowIds`, each with its first offers. */

@@ -11,7 +11,7 @@ export type CompatibilityRow = typeof compatibility.$inferSelect;
 /** Rows by the row id of their part. A part without rows has no entry. */
 type RowsByPart<Row> = Record<number, Row[]>;
 
-export interface PartRepository {
+interface PartRepository {
   findPart(partId: string): PartRow | undefined;
   /** Returns the parts that exist, in ascending order of row id. */
   listParts(partRowIds: number[]): PartRow[];

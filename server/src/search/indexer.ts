@@ -12,7 +12,7 @@ const BATCH_PART_COUNT = 2000;
 /** The index is merged into one segment after a change to more than this share of the parts. */
 const MIN_MERGED_CHANGE_RATIO = 0.02;
 
-export interface SearchIndexer {
+interface SearchIndexer {
   /**
    * Call inside the transaction that inserted, changed or deleted parts or their Compatibility
    * rows. A row id that no longer exists leaves the index.

@@ -5,7 +5,7 @@ import type { Hit, IndexReader, Tier } from './storage/indexReader';
 export const PAGE_SIZE = 20;
 
 /** The position after which a page starts. */
-export interface PagePosition {
+interface PagePosition {
   tierIndex: number;
   partRowId: number;
 }

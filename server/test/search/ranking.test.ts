@@ -64,6 +64,7 @@ describe('positions', () => {
     ['front brake pads', 'Rear brake pads'],
     ['frnot brake pads', 'Rear brake pads'],
     ['مراية يسار', 'مراية يمين'],
+    ['اسطب يمي', 'Left tail light, Mitsubishi'],
     ['driver side mirror', 'Right mirror'],
     ['شبك امامي', 'شبك خلفي'],
     ['فانوس امامي', 'Tail light'],

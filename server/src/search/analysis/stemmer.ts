@@ -7,7 +7,7 @@ const ATTACHED_LETTER = /^[وبل](?=...)/;
 /** Applied in order. Each lookbehind is the shortest stem that the rule may leave. */
 const ARABIC_ENDINGS = [/(?<=...)ات$/, /(?<=...)ه$/, /(?<=....)ين$/, /(?<=...)ي$/, /(?<=..ا)ء$/];
 
-export interface StemmerWordLists {
+interface StemmerWordLists {
   /** The normalised words of the part terms. */
   termWords: string[];
   /** The normalised words of the names of makes and models. */

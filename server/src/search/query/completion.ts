@@ -22,20 +22,20 @@ export function listCompletions({ vocabulary, analyser }: QueryContext, word: Wo
 }
 
 /**
- * Returns the readings of `text` as typed and with its last word completed, the best first.
- * The first reading has a matching part. Returns none when no reading has.
+ * Returns the readings of `text`, the best first: as it is, and with its last word completed if
+ * `typedText` ends in the same word. The first reading has a matching part, or there is none.
  */
-export function findReadings(context: QueryContext, text: string): Reading[] {
+export function findReadings(context: QueryContext, text: string, typedText: string): Reading[] {
   const { analyser } = context;
-  const typedReading = parseReading(analyser, text);
-  const lastPhrase = typedReading.phrases.at(-1);
-  if (lastPhrase && isRecognised(lastPhrase) && hasMatchingPart(context, typedReading)) {
-    return [typedReading];
+  const literalReading = parseReading(analyser, text);
+  const lastPhrase = literalReading.phrases.at(-1);
+  if (lastPhrase && isRecognised(lastPhrase) && hasMatchingPart(context, literalReading)) {
+    return [literalReading];
   }
-  const completedReadings = listCompletedTexts(context, text).map((completedText) =>
+  const completedReadings = listCompletedTexts(context, text, typedText).map((completedText) =>
     parseReading(analyser, completedText),
   );
-  const readings = sortByPhraseCount([typedReading, ...completedReadings]);
+  const readings = sortByPhraseCount([literalReading, ...completedReadings]);
   const firstIndex = readings.findIndex((reading) => hasMatchingPart(context, reading));
   return firstIndex === -1 ? [] : readings.slice(firstIndex, firstIndex + MAX_READING_COUNT);
 }
@@ -45,10 +45,11 @@ function sortByPhraseCount(readings: Reading[]): Reading[] {
   return sortBy(readings, (reading) => reading.phrases.length);
 }
 
-function listCompletedTexts(context: QueryContext, text: string): string[] {
+function listCompletedTexts(context: QueryContext, text: string, typedText: string): string[] {
   const words = context.analyser.listWords(text);
   const lastWord = words.at(-1);
   if (!lastWord || words.length > MAX_COMPLETED_WORD_COUNT) return [];
+  if (lastWord.text !== context.analyser.listWords(typedText).at(-1)?.text) return [];
   const precedingText = text.slice(0, lastWord.start);
   return listCompletions(context, lastWord).map((completion) => precedingText + completion);
 }

@@ -1,5 +1,6 @@
 import type { VehicleIdentity } from '@/core/compatibility';
 import minBy from 'lodash/minBy';
+import uniq from 'lodash/uniq';
 
 import { findReadings } from './completion';
 import type { QueryContext } from './context';
@@ -9,9 +10,7 @@ import { rankReadings } from './ranking';
 import { parseReading, type Reading } from './reading';
 import type { SearchPlan } from './searchPlan';
 import { listCorrectedTexts, restoreSpelling, separateJoinedTerms } from './spelling';
-import { listMeaningTokens, listWordTokens } from '../analysis/phrase';
-
-const MAX_OMISSION_ATTEMPT_COUNT = 3;
+import { isRecognised, listMeaningTokens, listWordTokens } from '../analysis/phrase';
 
 function listHighlightTokens(readings: Reading[]): Set<string> {
   const phrases = readings.flatMap((reading) => reading.phrases);
@@ -37,7 +36,7 @@ export function planNameSearch(
 
   function planAllWords(texts: string[]): SearchPlan | undefined {
     for (const text of texts) {
-      const readings = findReadings(context, text);
+      const readings = findReadings(context, text, typedText);
       if (readings.length > 0) return createPlan(text, readings);
     }
     return undefined;
@@ -54,19 +53,15 @@ export function planNameSearch(
     return analyser.listPhrases(text).filter((phrase) => !isRecognised(phrase)).length;
   }
 
-  /** A correction to a listed word stands even if it is omitted: "frnot" must exclude rear. */
-  function planFewestOmissions(texts: string[]): SearchPlan | undefined {
-    const lowestCount = Math.min(...texts.map(countUnrecognisedPhrases));
-    const plans = texts
-      .filter((text) => countUnrecognisedPhrases(text) === lowestCount)
-      .slice(0, MAX_OMISSION_ATTEMPT_COUNT)
-      .map(planFewerWords);
-    return minBy(plans, (plan) => plan?.omittedWords?.length);
-  }
-
   function planChangedText(): SearchPlan | undefined {
     const correctedTexts = listCorrectedTexts(context, typedText);
-    return planAllWords(correctedTexts) ?? planFewestOmissions([typedText, ...correctedTexts]);
+    const correctedPlan = planAllWords(correctedTexts);
+    if (correctedPlan) return correctedPlan;
+    const bestText = minBy(correctedTexts, countUnrecognisedPhrases) ?? typedText;
+    // A correction to a listed word stands even if it is then omitted: "frnot" must exclude rear.
+    const isListed = countUnrecognisedPhrases(bestText) < countUnrecognisedPhrases(typedText);
+    const texts = isListed ? [bestText] : uniq([typedText, bestText]);
+    return minBy(texts.map(planFewerWords), (plan) => plan?.omittedWords?.length);
   }
 
   return (

@@ -1,5 +1,6 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 import uniq from 'lodash/uniq';
 import without from 'lodash/without';
 
@@ -84,6 +85,13 @@ function listCorrections(context: QueryContext, { forms }: Word): string[] {
   ]);
 }
 
+/** An unfinished word can stay as it is. If it must be omitted, "righ" is omitted as "right". */
+function listUnfinishedForms(context: QueryContext, word: Word): string[] {
+  const [completion] = listCompletions(context, word);
+  if (!completion) return [];
+  return EDITABLE_WORD.test(word.forms.normalized) ? [word.text, completion] : [word.text];
+}
+
 /** Returns each text in which one of `unknownWords` and a neighbour make a known word: 5w 30. */
 function listJoinedTexts(
   context: QueryContext,
@@ -110,8 +118,8 @@ export function listCorrectedTexts(context: QueryContext, text: string): string[
   let texts = [text];
   // From the end, so that a replacement does not move the words that are still to be replaced.
   for (const word of unknownWords.toReversed()) {
-    const isUnfinished = word === words.at(-1) && listCompletions(context, word).length > 0;
-    const replacements = [...(isUnfinished ? [word.text] : []), ...listCorrections(context, word)];
+    const unfinishedForms = word === words.at(-1) ? listUnfinishedForms(context, word) : [];
+    const replacements = union(unfinishedForms, listCorrections(context, word));
     if (replacements.length === 0) continue;
     const candidates = texts.flatMap((candidate) =>
       replacements.map((replacement) => replaceWord(candidate, word, replacement)),
