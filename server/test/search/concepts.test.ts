@@ -27,6 +27,17 @@ describe('concepts', () => {
     });
   }
 
+  for (const [query, name] of [
+    ['headlight', 'Fog light front'],
+    ['windshield', 'Door glass front'],
+  ]) {
+    it(`does not compose "${query}" from the words of "${name}"`, async () => {
+      const { findNames } = await createCatalogue([name]);
+
+      assert.deepEqual(await findNames(query), []);
+    });
+  }
+
   it('finds both meanings of an ambiguous term', async () => {
     const { findNames } = await createCatalogue(['Spark plug', 'Headlight', 'Radiator']);
 

@@ -91,6 +91,7 @@ describe('inferCategory', () => {
   for (const [nameAr, nameEn, category] of [
     ['تيل امامي', null, 'brakes'],
     [null, 'Alternator belt', 'engine'],
+    [null, 'Water pump petrol', 'cooling'],
     ['شمعة', 'Headlight', 'lighting'],
     ['ولاعة', 'Cigarette lighter', 'other'],
   ]) {

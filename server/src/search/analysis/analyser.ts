@@ -22,14 +22,19 @@ export interface Analyser {
 
 interface PhraseCandidate extends Phrase {
   wordIndex: number;
+  isListed: boolean;
 }
 
 /**
- * The longest phrase wins. Ties go to the side of the head noun, which is first in Arabic
- * (فلتر زيت | موتور) and last in English (engine | oil filter).
+ * The longest phrase wins, then a listed one. Ties go to the side of the head noun, which is
+ * first in Arabic (فلتر زيت | موتور) and last in English (engine | oil filter).
  */
 function compareCandidates(first: PhraseCandidate, second: PhraseCandidate): number {
-  return second.words.length - first.words.length || getTieRank(first) - getTieRank(second);
+  return (
+    second.words.length - first.words.length ||
+    Number(second.isListed) - Number(first.isListed) ||
+    getTieRank(first) - getTieRank(second)
+  );
 }
 
 function getTieRank(candidate: PhraseCandidate): number {
@@ -59,11 +64,13 @@ function createAnalyser(makes: VehicleMake[]): Analyser {
       const maxEndIndex = Math.min(wordIndex + MAX_PHRASE_WORD_COUNT, textWords.length);
       for (let endIndex = wordIndex + 2; endIndex <= maxEndIndex; endIndex++) {
         const forms = textForms.slice(wordIndex, endIndex);
-        const concepts = lexicon.findConcepts(forms);
+        const listedConcepts = lexicon.findListedConcepts(forms);
         const vehicles = lexicon.findVehicles(forms);
-        if (concepts.length === 0 && vehicles.length === 0) continue;
+        const isListed = listedConcepts.length > 0 || vehicles.length > 0;
+        const concepts = isListed ? listedConcepts : lexicon.findComposedConcepts(forms);
+        if (!isListed && concepts.length === 0) continue;
         const words = textWords.slice(wordIndex, endIndex);
-        candidates.push({ words, concepts, vehicles, wordIndex });
+        candidates.push({ words, concepts, vehicles, wordIndex, isListed });
       }
     }
     return candidates;

@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import type { Concept, Dictionary, Term } from './dictionaryFiles';
 import { createStemmer } from './stemmer';
-import { listNormalizedWords, normalizeWord, splitWords } from './tokenizer';
+import { isArabic, listNormalizedWords, normalizeWord, splitWords } from './tokenizer';
 import { toWordToken } from './tokens';
 import { indexVehicleNames, listVehicleSpellings, type VehicleName } from './vehicleNames';
 
@@ -29,8 +29,10 @@ export interface Lexicon {
   /** The spelling of each listed word by its normalised form, the most common first. */
   spellings: Map<string, string>;
   getWordForms(word: string): WordForms;
-  /** Returns the meanings of a term as it is listed, or made of synonyms in any order. */
-  findConcepts(words: WordForms[]): Concept[];
+  /** Returns the meanings of a term as the dictionary lists it. */
+  findListedConcepts(words: WordForms[]): Concept[];
+  /** Returns the meanings of a term whose words are replaced by synonyms, in any order. */
+  findComposedConcepts(words: WordForms[]): Concept[];
   findVehicles(words: WordForms[]): VehicleName[];
   /** Returns the term that `word` is without its spaces: "oil filter" for "oilfilter". */
   findJoinedTerm(word: WordForms): string | undefined;
@@ -51,6 +53,13 @@ function indexTexts(texts: string[], getKey: (text: string) => string): Map<stri
 function getUnorderedKey(words: WordForms[]): string {
   const tokens = words.map((word) => word.token);
   return tokens.sort().join(' ');
+}
+
+/** A trailing position applies to the whole name: "door glass front" is no windshield. */
+function endsInEnglishPosition(words: WordForms[]): boolean {
+  const lastWord = words.at(-1);
+  if (!lastWord || isArabic(lastWord.normalized)) return false;
+  return lastWord.concepts.some((concept) => concept.oppositeId !== null);
 }
 
 function listPrefixes(text: string): string[] {
@@ -111,10 +120,14 @@ export function createLexicon({ terms, plurals }: Dictionary, makes: VehicleMake
     return forms;
   }
 
-  function findConcepts(words: WordForms[]): Concept[] {
+  function findListedConcepts(words: WordForms[]): Concept[] {
     if (!words.every((word) => word.isTermWord)) return [];
-    const listedConcepts = conceptsByStems.get(words.map((word) => word.stem).join(' '));
-    return listedConcepts ?? conceptsBySynonyms.get(getUnorderedKey(words)) ?? [];
+    return conceptsByStems.get(words.map((word) => word.stem).join(' ')) ?? [];
+  }
+
+  function findComposedConcepts(words: WordForms[]): Concept[] {
+    if (!words.every((word) => word.isTermWord) || endsInEnglishPosition(words)) return [];
+    return conceptsBySynonyms.get(getUnorderedKey(words)) ?? [];
   }
 
   function findVehicles(words: WordForms[]): VehicleName[] {
@@ -125,7 +138,8 @@ export function createLexicon({ terms, plurals }: Dictionary, makes: VehicleMake
   return {
     spellings: indexTexts(listedWords, normalizeWord),
     getWordForms,
-    findConcepts,
+    findListedConcepts,
+    findComposedConcepts,
     findVehicles,
     findJoinedTerm: (word) => (word.isTermWord ? undefined : termsByJoinedStem.get(word.stem)),
   };

@@ -7,8 +7,8 @@ const MARK_OR_INVISIBLE = String.raw`[\p{M}\p{Cf}]`;
 const INNER_SEPARATOR = String.raw`(?:(?<=\p{N})\.|(?<=\d[A-Za-z]{1,2})-)(?=\p{N})`;
 
 const ARABIC_WORD = `${ARABIC_LETTER}[${ARABIC_LETTER}${MARK_OR_INVISIBLE}]*`;
-const LETTERS_AND_DIGITS = `${OTHER_LETTER_OR_DIGIT}[${OTHER_LETTER_OR_DIGIT}${MARK_OR_INVISIBLE}]*`;
-const OTHER_WORD = `${LETTERS_AND_DIGITS}(?:${INNER_SEPARATOR}${LETTERS_AND_DIGITS})*`;
+const ALPHANUMERICS = `${OTHER_LETTER_OR_DIGIT}[${OTHER_LETTER_OR_DIGIT}${MARK_OR_INVISIBLE}]*`;
+const OTHER_WORD = `${ALPHANUMERICS}(?:${INNER_SEPARATOR}${ALPHANUMERICS})*`;
 const SLASHED_ABBREVIATION = String.raw`[A-Za-z]/[A-Za-z]\b`;
 
 /** A/C is one word. A word ends where Arabic letters meet digits or another script: النتراAD. */
