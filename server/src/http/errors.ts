@@ -53,6 +53,9 @@ function toHttpError(error: Error): HttpError {
   if (error instanceof HTTPException && error.status < 500) {
     return new HttpError('invalid_input', error.message);
   }
+  if ('code' in error && error.code === 'ECONNRESET') {
+    return new HttpError('invalid_input', 'The connection closed before the request body ended');
+  }
   const failure = getStorageFailure(error);
   if (failure) {
     const retryAfterSeconds =

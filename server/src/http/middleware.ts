@@ -28,6 +28,12 @@ const setSecurityHeaders = createMiddleware((c, next) => {
   return next();
 });
 
+/** Many clients declare JSON on every request, also where the optional body is left out. */
+const acceptEmptyBody = createMiddleware(async (c, next) => {
+  if ((await c.req.text()) === '') c.req.raw.headers.delete('Content-Type');
+  await next();
+});
+
 /** Logs the route's pattern, never its URL: a query string holds search text and coordinates. */
 function createRequestLog(logger: Logger): MiddlewareHandler {
   return async (c, next) => {
@@ -39,12 +45,15 @@ function createRequestLog(logger: Logger): MiddlewareHandler {
 }
 
 function createBodyLimit(maxSize: number): MiddlewareHandler {
-  return bodyLimit({
+  const limitBody = bodyLimit({
     maxSize,
     onError() {
       throw new HttpError('payload_too_large', `The request body must be at most ${maxSize} bytes`);
     },
   });
+  // Node holds a body to its Content-Length, and `bodyLimit` would turn it into a slower stream.
+  return (c, next) =>
+    Number(c.req.header('Content-Length')) <= maxSize ? next() : limitBody(c, next);
 }
 
 /** Registers what runs before every route, outermost first. */
@@ -60,4 +69,5 @@ export function registerMiddleware(app: OpenAPIHono, dependencies: Dependencies)
   app.on(['POST', 'PUT', 'PATCH'], '*', (c, next) =>
     c.req.path === '/media' ? limitUploadBody(c, next) : limitJsonBody(c, next),
   );
+  app.post('/sessions', acceptEmptyBody);
 }

@@ -60,8 +60,16 @@ describe('compression', () => {
   }
 });
 
-describe('the body limit', () => {
-  it('rejects a JSON body over 512 KB', async () => {
+describe('a JSON request body', () => {
+  it('may be empty where it is optional', async () => {
+    const headers = { 'Content-Type': 'application/json' };
+
+    const response = await createClient(app).post('/sessions', undefined, headers);
+
+    assert.equal(response.status, 201);
+  });
+
+  it('is rejected over 512 KB', async () => {
     const response = await createClient(app).post('/sessions', { language: 'x'.repeat(600_000) });
 
     assert.equal(formatFailure(response), '413 payload_too_large');
