@@ -2,8 +2,8 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { Hono } from 'hono';
-import { cors } from 'hono/cors';
 
+import { allowPreviewOrigin } from './cors';
 import { createDemoImageRoutes } from './demo/imageRoutes';
 import { loadDemoData } from './demo/loadDemoData';
 import { createDemoStoreTokens, createStoreResponders } from './demo/storeResponders';
@@ -12,13 +12,6 @@ import { readConfig } from '../server/src/config';
 import { openDependencies } from '../server/src/dependencies';
 import { startServer } from '../server/src/http/server';
 import { startGuestDataCleanup } from '../server/src/sessions/cleanup';
-
-/** The browser preview has an origin of its own. */
-const allowPreviewOrigin = cors({
-  allowHeaders: ['Authorization', 'Content-Type', 'Idempotency-Key'],
-  exposeHeaders: ['Retry-After'],
-  maxAge: 600,
-});
 
 async function main(): Promise<void> {
   const config = readConfig({ DATA_DIRECTORY: join(__dirname, '.data'), ...process.env });

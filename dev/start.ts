@@ -11,12 +11,10 @@ function findLanAddress(): string {
   return lanAddress?.address ?? '127.0.0.1';
 }
 
-const {
-  PORT = '3000',
-  METRO_PORT = '8081',
-  PREVIEW_PORT = '8082',
-  LAN_ADDRESS = findLanAddress(),
-} = process.env;
+const PORT = process.env.PORT ?? '3000';
+const METRO_PORT = process.env.METRO_PORT ?? '8081';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
+const LAN_ADDRESS = process.env.LAN_ADDRESS ?? findLanAddress();
 const phoneApiUrl = `http://${LAN_ADDRESS}:${PORT}`;
 
 console.log(`

@@ -1,17 +1,17 @@
-import { TopTabs, type MaterialTopTabBarProps } from 'expo-router/js-top-tabs';
+import { TopTabs } from 'expo-router/js-top-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { HeaderLayout } from '@/ui/components/Screen';
-import { TopTabBar } from '@/ui/navigation/TopTabBar';
+import { TopTabBar, type TopTabBarProps } from '@/ui/navigation/TopTabBar';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   return (
     <HeaderLayout>
       <TopTabs
-        tabBar={(props: MaterialTopTabBarProps) => <TopTabBar {...props} />}
+        tabBar={(props: TopTabBarProps) => <TopTabBar {...props} />}
         screenOptions={{ lazy: true, animationEnabled: !useReducedMotion() }}
       >
         <TopTabs.Screen name="index" options={{ title: t('search.title') }} />

@@ -68,4 +68,4 @@ export default function QuotesRoute(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingBottom: 10 } });
+const styles = StyleSheet.create({ item: { paddingBottom: SPACING.md } });

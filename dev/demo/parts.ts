@@ -80,6 +80,7 @@ export function buildPartRow(part: DemoPart): ImportRow {
   const imageUrls = listImageUrls(type.illustration);
   const imageCount = featuredRow ? imageUrls.length : random.pickItem(IMAGE_COUNTS);
   return {
+    part_id: sku,
     sku,
     name_en: `${type.names_en[nameIndex]}, ${formatVehicleLabel(part, 'en')}`,
     name_ar: `${type.names_ar[nameIndex]}، ${formatVehicleLabel(part, 'ar')}`,

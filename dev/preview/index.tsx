@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
 import './textInputState';
 
+import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 
-import { App } from '@/App';
 
 import { createPreviewServices } from './services';
 

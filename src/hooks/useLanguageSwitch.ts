@@ -1,23 +1,21 @@
 import { useNavigationContainerRef } from 'expo-router';
 import noop from 'lodash/noop';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useEditedFormIds } from '@/providers/EditedFormsProvider';
 import { useLanguage } from '@/providers/LanguageProvider';
 import { useRuntime } from '@/providers/RuntimeProvider';
 import { useSearchController } from '@/providers/SearchProvider';
 import { useServices } from '@/providers/ServicesProvider';
-import { useShowSnackbar } from '@/providers/SnackbarProvider';
 import { CHOSEN_LANGUAGE, getDirection } from '@/services/language';
-import { RELOAD_STATE } from '@/services/reloadState';
+import { listStackRoutes, RELOAD_STATE } from '@/services/reloadState';
 import { readValue, writeValue } from '@/services/storage/storedValue';
 
 import { useConfirmDiscard } from './useDiscardPrompt';
+import { useReportStorageFailure } from './useStoredValue';
 
 /** Returns a function that switches the language. Native views change direction only on reload. */
 export function useLanguageSwitch(): () => Promise<void> {
-  const { t } = useTranslation();
   const { layoutDirection } = useServices();
   const { store } = useRuntime();
   const nextLanguage = useLanguage() === 'ar' ? 'en' : 'ar';
@@ -25,15 +23,16 @@ export function useLanguageSwitch(): () => Promise<void> {
   const navigationRef = useNavigationContainerRef();
   const editedFormIds = useEditedFormIds();
   const confirmDiscard = useConfirmDiscard();
-  const showSnackbar = useShowSnackbar();
+  const reportStorageFailure = useReportStorageFailure();
 
   return async () => {
     if (editedFormIds.size > 0 && !(await confirmDiscard())) return;
+    const routes = listStackRoutes(navigationRef.getRootState());
     try {
       await writeValue(store, CHOSEN_LANGUAGE, nextLanguage);
-      await writeValue(store, RELOAD_STATE, { navigation: navigationRef.getRootState(), search });
+      await writeValue(store, RELOAD_STATE, { routes, search });
     } catch {
-      return showSnackbar({ text: t('errors.deviceStorage') });
+      return reportStorageFailure();
     }
     layoutDirection.setNativeDirection(getDirection(nextLanguage));
     await layoutDirection.reloadApp();
@@ -49,6 +48,6 @@ export function useNavigationRestore(): void {
     const reloadState = readValue(store, RELOAD_STATE);
     if (!reloadState) return;
     store.removeKeys([RELOAD_STATE.key]).catch(noop);
-    navigationRef.resetRoot(reloadState.navigation);
+    navigationRef.reset({ routes: reloadState.routes });
   }, [store, navigationRef]);
 }

@@ -1,11 +1,11 @@
-import { Image } from 'expo-image';
-import { useEffect, useEffectEvent, useImperativeHandle, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { CameraService, ViewfinderProps } from '@/services/types';
 import { Text } from '@/ui/components/Text';
 import { Touchable } from '@/ui/components/Touchable';
 import { LIGHT_COLORS, RADII, SPACING } from '@/ui/tokens';
+import { Image } from 'expo-image';
+import { useEffect, useEffectEvent, useImperativeHandle, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { readSettings } from '../settings';
 import { getStrings } from '../strings';

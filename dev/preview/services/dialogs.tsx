@@ -1,5 +1,3 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
 
 import { createEventChannel } from '@/services/eventChannel';
 import type { DialogRequest, DialogService } from '@/services/types';
@@ -9,6 +7,8 @@ import { Column } from '@/ui/components/Flex';
 import { Text } from '@/ui/components/Text';
 import { createThemedStyles } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Modal, View } from 'react-native';
 
 interface OpenDialog extends DialogRequest {
   onClose: (actionId: string | null) => void;

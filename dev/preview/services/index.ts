@@ -1,10 +1,10 @@
+import { isolateLtr } from '@/i18n/text';
+import type { NetworkService, Services } from '@/services/types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import noop from 'lodash/noop';
 
-import { isolateLtr } from '@/i18n/text';
-import type { NetworkService, Services } from '@/services/types';
 
 import { readSettings } from '../settings';
 import { getStrings } from '../strings';

@@ -1,8 +1,8 @@
+import type { DirectionViewProps, LayoutDirectionService } from '@/services/types';
 import type { ReactNode } from 'react';
 import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 
-import type { DirectionViewProps, LayoutDirectionService } from '@/services/types';
 
 import { DialogHost } from './dialogs';
 

@@ -1,6 +1,6 @@
+import type { PermissionService } from '@/services/types';
 import { focusManager } from '@tanstack/react-query';
 
-import type { PermissionService } from '@/services/types';
 
 import { readSettings, updateSettings } from '../settings';
 import { getStrings } from '../strings';

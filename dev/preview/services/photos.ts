@@ -1,9 +1,9 @@
-import { randomUUID } from 'expo-crypto';
 
 import { PHOTO_LONG_EDGE_PX } from '@/core/schemas/quotes';
 import { pickFromGallery } from '@/services/device/gallery';
 import type { PhotoService } from '@/services/types';
 import { LIGHT_COLORS } from '@/ui/tokens';
+import { randomUUID } from 'expo-crypto';
 
 /** A browser has no file system, so each photo is a data URL in localStorage. */
 const KEY_PREFIX = 'preview.photo.';

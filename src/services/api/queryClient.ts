@@ -1,9 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
 import noop from 'lodash/noop';
 
+import type { ApiError } from './apiError';
 import type { DeviceStore } from '../storage/deviceStore';
 import { writeCachedResponse, type CachePolicy } from '../storage/responseCache';
-import type { ApiError } from './apiError';
 
 const STALE_TIME_MS = 30_000;
 

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
+import type { Script } from '../typography';
 import { Column, Row } from './Flex';
 import { Text } from './Text';
 
 interface LabelledValueProps {
   label: string;
   value?: string;
+  script?: Script;
   /** Replaces everything that a screen reader would say. */
   spokenLabel?: string;
   /** Shown after `value`. */
@@ -13,7 +15,7 @@ interface LabelledValueProps {
 }
 
 export function LabelledValue(props: LabelledValueProps): ReactNode {
-  const { label, value, spokenLabel, children } = props;
+  const { label, value, script, spokenLabel, children } = props;
   return (
     <Column accessible role="group" aria-label={spokenLabel}>
       <Text variant="caption" color="textMuted">
@@ -21,7 +23,7 @@ export function LabelledValue(props: LabelledValueProps): ReactNode {
       </Text>
       <Row gap="xs" isWrapping>
         {value !== undefined && (
-          <Text selectable weight="semibold">
+          <Text selectable weight="semibold" script={script}>
             {value}
           </Text>
         )}

@@ -9,14 +9,14 @@ import { useUpdateVehicle } from '@/hooks/useVehicleMutations';
 import { useVehicleResolver } from '@/hooks/useVehicleResolver';
 import type { VehicleDetails } from '@/machines/vinDecodeMachine';
 
-import { StackScreen } from '../components/Screen';
-import { ScrollContent } from '../components/ScrollContent';
 import { NicknameField } from './NicknameField';
 import { SaveVehicleButton } from './SaveVehicleButton';
 import { useVehicleFormExit } from './useVehicleFormExit';
 import { useVinMessage } from './useVinMessage';
 import { VehicleDetailsFields } from './VehicleDetailsFields';
 import { VinField } from './VinField';
+import { StackScreen } from '../components/Screen';
+import { ScrollContent } from '../components/ScrollContent';
 
 interface VehicleValues extends VehicleDetails {
   vin: string;

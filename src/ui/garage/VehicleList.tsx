@@ -7,11 +7,11 @@ import { useFormatter } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { useShowSnackbar } from '@/providers/SnackbarProvider';
 
-import { CardList } from '../components/Card';
-import { Hint } from '../components/Hint';
 import { ActiveVehicleCard } from './ActiveVehicleCard';
 import { VehicleMenu } from './VehicleMenu';
 import { VehicleRow } from './VehicleRow';
+import { CardList } from '../components/Card';
+import { Hint } from '../components/Hint';
 
 export function VehicleList({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
   const { t } = useTranslation();

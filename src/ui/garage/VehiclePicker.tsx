@@ -6,11 +6,11 @@ import { useVehicles } from '@/hooks/useVehicles';
 import { isolateLtr, joinDetails } from '@/i18n/text';
 import { useFormatter } from '@/providers/LanguageProvider';
 
+import { AddVehicleButton } from './AddVehicleButton';
 import { CardList } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { ModalSheet } from '../components/ModalSheet';
 import { VehicleIllustration } from '../illustrations/VehicleIllustration';
-import { AddVehicleButton } from './AddVehicleButton';
 
 interface VehiclePickerProps {
   selectedId: string | null;

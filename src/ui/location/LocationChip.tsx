@@ -3,8 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '../components/Chip';
 import { useLocationName } from './useLocationName';
+import { Chip } from '../components/Chip';
 
 export function LocationChip(): ReactNode {
   const { t } = useTranslation();

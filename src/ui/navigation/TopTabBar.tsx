@@ -1,4 +1,5 @@
-import type { MaterialTopTabBarProps } from 'expo-router/js-top-tabs';
+import type { MaterialTopTabNavigationOptions } from 'expo-router/js-top-tabs';
+import type { NavigationHelpers, ParamListBase, TabNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -12,7 +13,14 @@ import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme';
 import { RADII, SIZES, SPACING } from '../tokens';
 
-export function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarProps): ReactNode {
+/** The library's MaterialTopTabBarProps resolves to `any`. */
+export interface TopTabBarProps {
+  state: TabNavigationState<ParamListBase>;
+  descriptors: Record<string, { options: MaterialTopTabNavigationOptions }>;
+  navigation: NavigationHelpers<ParamListBase>;
+}
+
+export function TopTabBar({ state, descriptors, navigation }: TopTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasUnreadQuotes = useUnreadQuoteIds().length > 0;

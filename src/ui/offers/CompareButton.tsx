@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MIN_COMPARED_COUNT, type OfferSelection } from './useOfferSelection';
 import { Button } from '../components/Button';
 import { Hint } from '../components/Hint';
 import { Notice } from '../components/Notice';
-import { MIN_COMPARED_COUNT, type OfferSelection } from './useOfferSelection';
 
 interface CompareButtonProps {
   partId: string;

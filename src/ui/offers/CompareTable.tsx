@@ -10,6 +10,8 @@ import { getStockStatus } from '@/core/stock';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/providers/LanguageProvider';
 
+import { BranchButtons } from './BranchButtons';
+import { Price } from './Price';
 import { Badge } from '../components/Badge';
 import { CardList } from '../components/Card';
 import { useContentWidth } from '../components/contentColumn';
@@ -19,8 +21,6 @@ import { LabelledValue } from '../components/LabelledValue';
 import { TableRow } from '../components/TableRow';
 import { Text } from '../components/Text';
 import { CityCentreHint } from '../location/CityCentreHint';
-import { BranchButtons } from './BranchButtons';
-import { Price } from './Price';
 
 /** Two columns fit at 320 pt, and the edge of a third one shows. */
 const MIN_COLUMN_WIDTH = 136;

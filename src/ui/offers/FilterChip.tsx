@@ -8,8 +8,8 @@ import type { Offer } from '@/core/schemas/parts';
 import type { Store } from '@/core/schemas/stores';
 import { useFilters } from '@/hooks/useFilters';
 
-import { Chip } from '../components/Chip';
 import { FilterSheet } from './FilterSheet';
+import { Chip } from '../components/Chip';
 
 interface FilterChipProps {
   /** The choices of the shop filter. */

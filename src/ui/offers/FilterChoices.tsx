@@ -3,7 +3,6 @@ import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 
 import type { OfferFilters } from '@/core/offerFilters';
 import { conditionSchema } from '@/core/schemas/common';
@@ -16,7 +15,7 @@ import { Column, Row } from '../components/Flex';
 import { Hint } from '../components/Hint';
 import { SectionTitle } from '../components/SectionTitle';
 import { SegmentedControl } from '../components/SegmentedControl';
-import { useColors } from '../theme';
+import { SwitchRow } from '../components/SwitchRow';
 
 const MAX_DISTANCES_KM = [5, 10, 25, 50];
 
@@ -32,7 +31,6 @@ interface FilterChoicesProps {
 export function FilterChoices({ choices, stores, onChange }: FilterChoicesProps): ReactNode {
   const { t } = useTranslation();
   const { getName, formatDistance } = useFormatter();
-  const colors = useColors();
   const hasLocation = useLocation() !== null;
   const { maxDistanceKm, inStock = false, conditions = [], storeIds = [] } = choices;
   const [listedStoreIds, otherStoreIds] = partition(storeIds, (storeId) =>
@@ -57,16 +55,7 @@ export function FilterChoices({ choices, stores, onChange }: FilterChoicesProps)
         />
         {!hasLocation && <Hint text={t('location.required')} />}
       </Column>
-      <SectionTitle title={t('filters.inStock')}>
-        <Switch
-          aria-label={t('filters.inStock')}
-          value={inStock}
-          onValueChange={(value) => onChange({ inStock: value || undefined })}
-          trackColor={{ false: colors.controlBorder, true: colors.primary }}
-          ios_backgroundColor={colors.controlBorder}
-          thumbColor={colors.onPrimary}
-        />
-      </SectionTitle>
+      <SwitchRow label={t('filters.inStock')} isOn={inStock} onChange={(isOn) => onChange({ inStock: isOn || undefined })} />
       <Column gap="sm">
         <SectionTitle title={t('offers.fields.condition')} />
         <Row isWrapping>

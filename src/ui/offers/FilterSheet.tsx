@@ -6,11 +6,11 @@ import { parsePriceRange, type PriceTexts } from '@/core/priceRange';
 import type { Store } from '@/core/schemas/stores';
 import { useFilters, useSetFilters } from '@/hooks/useFilters';
 
+import { FilterChoices, type ChoiceFilters } from './FilterChoices';
+import { PriceRangeFields } from './PriceRangeFields';
 import { Button } from '../components/Button';
 import { Row } from '../components/Flex';
 import { ModalSheet } from '../components/ModalSheet';
-import { FilterChoices, type ChoiceFilters } from './FilterChoices';
-import { PriceRangeFields } from './PriceRangeFields';
 
 interface FilterSheetProps {
   stores: Store[];

@@ -6,10 +6,10 @@ import type { Offer } from '@/core/schemas/parts';
 import { joinDetails } from '@/i18n/text';
 import { useFormatter } from '@/providers/LanguageProvider';
 
+import { Price } from './Price';
 import { Badge } from '../components/Badge';
 import { Column, Row } from '../components/Flex';
 import { Text } from '../components/Text';
-import { Price } from './Price';
 
 interface OfferHeadingProps {
   /** An offer or a quote reply. */

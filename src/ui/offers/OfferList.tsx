@@ -6,14 +6,14 @@ import type { Part } from '@/core/schemas/parts';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFavourites } from '@/hooks/useFavourites';
 
-import { CardRow } from '../components/Card';
-import { useScrollProps } from '../components/ScrollContent';
 import { HiddenByFiltersState } from './HiddenByFiltersState';
 import { NoOffersState } from './NoOffersState';
 import { OfferListHeader } from './OfferListHeader';
 import { OfferRow } from './OfferRow';
 import type { OfferSelection } from './useOfferSelection';
 import type { VisibleOffers } from './useVisibleOffers';
+import { CardRow } from '../components/Card';
+import { useScrollProps } from '../components/ScrollContent';
 
 interface OfferListProps extends VisibleOffers {
   part: Part;

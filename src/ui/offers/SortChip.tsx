@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { useLocation } from '@/hooks/useLocation';
 import { joinSpokenParts } from '@/i18n/text';
 
+import type { OfferOrder } from './useVisibleOffers';
 import { CardList } from '../components/Card';
 import { Chip } from '../components/Chip';
 import { Hint } from '../components/Hint';
 import { ListRow } from '../components/ListRow';
 import { ModalSheet } from '../components/ModalSheet';
-import type { OfferOrder } from './useVisibleOffers';
 
 const OPTIONS = [
   { order: 'price', icon: Tag },

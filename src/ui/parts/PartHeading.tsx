@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { Part } from '@/core/schemas/parts';
 import { useFormatter } from '@/providers/LanguageProvider';
 
+import { getCompatibilityBadge } from './compatibilityBadge';
+import { PartImage } from './PartImage';
 import { Badge } from '../components/Badge';
 import { CodeTag } from '../components/CodeTag';
 import { Column, Row } from '../components/Flex';
 import { Text } from '../components/Text';
-import { getCompatibilityBadge } from './compatibilityBadge';
-import { PartImage } from './PartImage';
 
 export function PartHeading({ part }: { part: Part }): ReactNode {
   const { t } = useTranslation();

@@ -26,6 +26,7 @@ function CodeList({ label, codes }: { label: string; codes: (string | null)[] })
   return (
     <LabelledValue
       label={label}
+      script="latin"
       value={knownCodes.map(isolateLtr).join('  ·  ') || MISSING_VALUE}
       spokenLabel={joinSpokenParts([label, ...knownCodes.map(toSpokenCode)])}
     />

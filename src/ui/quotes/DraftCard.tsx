@@ -10,17 +10,17 @@ import { joinSpokenParts } from '@/i18n/text';
 import { useServices } from '@/providers/ServicesProvider';
 import type { QuoteDraft } from '@/services/quotes/draftStore';
 
+import { openQuoteForm } from './openQuoteForm';
+import { QuoteHeading } from './QuoteHeading';
+import { Thumbnails } from './Thumbnails';
+import { UploadProgress } from './UploadProgress';
+import { useFailureMessage } from './useFailureMessage';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { Row } from '../components/Flex';
 import { Hint } from '../components/Hint';
 import { IconButton } from '../components/IconButton';
 import { Touchable } from '../components/Touchable';
-import { openQuoteForm } from './openQuoteForm';
-import { QuoteHeading } from './QuoteHeading';
-import { Thumbnails } from './Thumbnails';
-import { UploadProgress } from './UploadProgress';
-import { useFailureMessage } from './useFailureMessage';
 
 export function DraftCard({ draft }: { draft: QuoteDraft }): ReactNode {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { MAX_QUOTE_PHOTO_COUNT } from '@/core/schemas/quotes';
-import type { PhotoImport } from '@/hooks/usePhotoImport';
 import { useDraftPhotoSources } from '@/hooks/useImageSources';
+import type { PhotoImport } from '@/hooks/usePhotoImport';
 import { useServices } from '@/providers/ServicesProvider';
 
 import { useContentWidth } from '../components/contentColumn';

@@ -8,14 +8,14 @@ import { useMediaSources } from '@/hooks/useImageSources';
 import { joinSpokenParts } from '@/i18n/text';
 import { useFormatter } from '@/providers/LanguageProvider';
 
+import { QuoteHeading, QuoteStatusBadge } from './QuoteHeading';
+import { Thumbnails } from './Thumbnails';
+import { useQuoteDetails } from './useQuoteDetails';
 import { Card } from '../components/Card';
 import { Column, Row } from '../components/Flex';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { Price } from '../offers/Price';
-import { QuoteHeading, QuoteStatusBadge } from './QuoteHeading';
-import { Thumbnails } from './Thumbnails';
-import { useQuoteDetails } from './useQuoteDetails';
 
 interface QuoteCardProps {
   quote: Quote;

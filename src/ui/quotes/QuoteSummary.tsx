@@ -1,3 +1,5 @@
+import Store from 'lucide-react-native/icons/store';
+import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,17 +7,15 @@ import { formatPhone } from '@/core/contactInput';
 import type { Quote } from '@/core/schemas/quotes';
 import { useMediaSources } from '@/hooks/useImageSources';
 import { isolateLtr, joinDetails } from '@/i18n/text';
-import Store from 'lucide-react-native/icons/store';
-import User from 'lucide-react-native/icons/user';
 
-import { Card } from '../components/Card';
-import { CodeTag } from '../components/CodeTag';
-import { Column, Row } from '../components/Flex';
-import { Hint } from '../components/Hint';
 import { PhotoRow } from './PhotoRow';
 import { QuoteHeading } from './QuoteHeading';
 import { THUMBNAIL_SIZE } from './Thumbnails';
 import { useQuoteDetails } from './useQuoteDetails';
+import { Card } from '../components/Card';
+import { CodeTag } from '../components/CodeTag';
+import { Column, Row } from '../components/Flex';
+import { Hint } from '../components/Hint';
 
 /** What was sent, and to whom. */
 export function QuoteSummary({ quote }: { quote: Quote }): ReactNode {

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { DraftSubmission } from '@/hooks/useQuoteSubmission';
 import type { DraftFailure } from '@/services/quotes/draftStore';
 
+import { UploadProgress } from './UploadProgress';
+import { useFailureMessage } from './useFailureMessage';
 import { Button } from '../components/Button';
 import { FieldError } from '../components/FieldError';
 import { Hint } from '../components/Hint';
-import { UploadProgress } from './UploadProgress';
-import { useFailureMessage } from './useFailureMessage';
 
 interface SendQuoteButtonProps {
   submission: DraftSubmission;

@@ -2,19 +2,20 @@ import { Fragment, type ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import type { TextRange } from '@/core/schemas/search';
+import { isolateText } from '@/i18n/text';
 import { useIsRtl } from '@/providers/LanguageProvider';
 
 import { Text } from '../components/Text';
 import { useColors } from '../theme';
 import { getScript } from '../typography';
 
-export function HighlightedName({
-  name,
-  ranges,
-}: {
+interface HighlightedNameProps {
   name: string;
   ranges: TextRange[];
-}): ReactNode {
+  brand: string | null;
+}
+
+export function HighlightedName({ name, ranges, brand }: HighlightedNameProps): ReactNode {
   const backgroundColor = useColors().highlight;
   return (
     <Text variant="name" script={getScript(name, useIsRtl())} numberOfLines={3}>
@@ -25,6 +26,9 @@ export function HighlightedName({
         </Fragment>
       ))}
       {name.slice(ranges.at(-1)?.[1])}
+      {brand !== null && (
+        <Text variant="caption" color="textMuted">{` ·\u00A0${isolateText(brand)}`}</Text>
+      )}
     </Text>
   );
 }

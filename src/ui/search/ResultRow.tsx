@@ -6,10 +6,10 @@ import type { SearchResult } from '@/core/schemas/search';
 import { isolateLtr } from '@/i18n/text';
 import { useFormatter, useIsRtl } from '@/providers/LanguageProvider';
 
+import { HighlightedName } from './HighlightedName';
 import type { BadgeProps } from '../components/Badge';
 import { getCompatibilityBadge } from '../parts/compatibilityBadge';
 import { PartRow } from '../parts/PartRow';
-import { HighlightedName } from './HighlightedName';
 
 function listBadges(t: TFunction, { matchedNumber, compatibility }: SearchResult): BadgeProps[] {
   const badges = compatibility ? [getCompatibilityBadge(t, compatibility)] : [];
@@ -38,7 +38,6 @@ export const ResultRow = memo(function ResultRow({ result, onOpen }: ResultRowPr
       oeNumber={matchedNumber?.kind === 'oe' ? matchedNumber.value : result.oeNumbers[0]}
       badges={listBadges(t, result)}
       details={[
-        result.brand,
         t('offers.count', { count: offerCount }),
         distanceKm !== null && formatDistance(distanceKm),
       ]}
@@ -46,7 +45,7 @@ export const ResultRow = memo(function ResultRow({ result, onOpen }: ResultRowPr
       isStartingPrice={offerCount > 1}
       onPress={() => onOpen(result.id)}
     >
-      <HighlightedName name={result[nameField]} ranges={result.highlights?.[nameField] ?? []} />
+      <HighlightedName brand={result.brand} name={result[nameField]} ranges={result.highlights?.[nameField] ?? []} />
     </PartRow>
   );
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Column } from '../components/Flex';
 import { CategoryTiles } from './CategoryTiles';
 import { RecentSearches } from './RecentSearches';
+import { Column } from '../components/Flex';
 
 /** What Search shows while there is nothing to search for. */
 export function SearchStart(): ReactNode {

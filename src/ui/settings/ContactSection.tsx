@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { MAX_EMAIL_LENGTH } from '@/core/schemas/contact';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
+import { NameAndPhoneFields } from './NameAndPhoneFields';
+import type { ContactForm } from './useContactForm';
 import { Badge } from '../components/Badge';
 import { Card } from '../components/Card';
 import { Hint } from '../components/Hint';
 import { SectionTitle } from '../components/SectionTitle';
 import { TextField } from '../components/TextField';
-import { NameAndPhoneFields } from './NameAndPhoneFields';
-import type { ContactForm } from './useContactForm';
 
 export function ContactSection({ form }: { form: ContactForm }): ReactNode {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useReportStorageFailure } from '@/hooks/useStoredValue';
 import { useRuntime } from '@/providers/RuntimeProvider';
 import { useServices } from '@/providers/ServicesProvider';
-import { useShowSnackbar } from '@/providers/SnackbarProvider';
 
 import { CardList } from '../components/Card';
 import { ListRow } from '../components/ListRow';
@@ -17,7 +17,7 @@ export function DataSection(): ReactNode {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const { sessionManager } = useRuntime();
-  const showSnackbar = useShowSnackbar();
+  const reportStorageFailure = useReportStorageFailure();
 
   async function confirmLogOut(): Promise<void> {
     const actionId = await dialogs.showDialog({
@@ -30,9 +30,7 @@ export function DataSection(): ReactNode {
       ],
     });
     if (actionId === 'delete') router.navigate('/settings/delete');
-    if (actionId === 'logOut') {
-      await sessionManager.logOut().catch(() => showSnackbar({ text: t('errors.deviceStorage') }));
-    }
+    if (actionId === 'logOut') await sessionManager.logOut().catch(reportStorageFailure);
   }
 
   return (

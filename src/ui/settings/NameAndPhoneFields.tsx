@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ContactField, ContactInput } from '@/core/contactInput';
 import { MAX_CONTACT_NAME_LENGTH } from '@/core/schemas/contact';
 
-import { TextField } from '../components/TextField';
 import { PhoneField } from './PhoneField';
+import { TextField } from '../components/TextField';
 
 export interface NameAndPhoneFieldsProps {
   input: ContactInput;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/providers/LanguageProvider';
 
+import type { ContactForm } from './useContactForm';
 import { Button } from '../components/Button';
 import { FieldError } from '../components/FieldError';
-import type { ContactForm } from './useContactForm';
 
 export function SaveContactButton({ form }: { form: ContactForm }): ReactNode {
   const { t } = useTranslation();

@@ -1,0 +1,3 @@
+export default function stopTestApi() {
+  return globalThis.stopTestApi();
+}

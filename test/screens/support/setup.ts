@@ -1,0 +1,26 @@
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// Responses from a real server arrive at any time, so their updates cannot be wrapped in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// expo-router's test helpers install this mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+
+// The real sheet never finishes its animation under Jest. This one keeps the portal and no motion.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { Portal, PortalProvider } = jest.requireActual('@gorhom/portal');
+  return {
+    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+    BottomSheetModal: Portal,
+    BottomSheetModalProvider: PortalProvider,
+  };
+});
