@@ -1,6 +1,6 @@
 import { normalizeDigits, removeInvisibleCharacters } from './text';
 
-export type DecimalResult = { value: number } | { error: 'invalid' | 'ambiguous' };
+type DecimalResult = { value: number } | { error: 'invalid' | 'ambiguous' };
 
 /** Most numbers are written like this, and have one reading. */
 const PLAIN_DECIMAL = /^\d{1,12}(?:\.(\d\d?))?$/;

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 
 import { createBackup } from '../backup/createBackup';
-import { restoreBackup } from '../backup/restoreBackup';
+import { restoreData } from '../backup/restoreData';
 import { readConfig } from '../config';
 
 export function createBackupCommands(): Command[] {
@@ -23,7 +23,7 @@ export function createBackupCommands(): Command[] {
       .option('--overwrite', 'replace the data that DATA_DIRECTORY holds')
       .action((backupDirectory: string, options: { overwrite?: boolean }) => {
         const { dataDirectory } = readConfig(process.env);
-        const { createdAt } = restoreBackup(backupDirectory, dataDirectory, options);
+        const { createdAt } = restoreData(backupDirectory, dataDirectory, options);
         console.log(`Restored the backup of ${createdAt} to ${dataDirectory}`);
       }),
   ];

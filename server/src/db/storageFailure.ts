@@ -1,4 +1,4 @@
-export interface StorageFailure {
+interface StorageFailure {
   code: 'database_busy' | 'storage_full';
   message: string;
 }

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { describe, it } from 'node:test';
 
 import { createBackup } from '../../src/backup/createBackup';
-import { restoreBackup } from '../../src/backup/restoreBackup';
+import { restoreData } from '../../src/backup/restoreData';
 import { parts } from '../../src/db/catalogueSchema';
 import { getDatabasePath, runOnDatabaseFile } from '../../src/db/database';
 import { closeDependencies } from '../../src/dependencies';
@@ -46,7 +46,7 @@ function openServer(dataDirectory) {
 
 function restoreToNewServer(backupDirectory) {
   const dataDirectory = join(createTemporaryDirectory(), 'restored');
-  restoreBackup(backupDirectory, dataDirectory);
+  restoreData(backupDirectory, dataDirectory);
   return openServer(dataDirectory);
 }
 
@@ -121,7 +121,7 @@ describe('restore', () => {
   it('refuses to overwrite data unasked', async () => {
     const { dataDirectory, backupDirectory } = await createRestoreFixture();
 
-    assert.throws(() => restoreBackup(backupDirectory, dataDirectory), /Pass --overwrite/);
+    assert.throws(() => restoreData(backupDirectory, dataDirectory), /Pass --overwrite/);
   });
 
   it('replaces the data with --overwrite', async () => {
@@ -136,7 +136,7 @@ describe('restore', () => {
     const { dataDirectory, backupDirectory } = await createRestoreFixture();
     fs.writeFileSync(getDatabasePath(dataDirectory, 'guests'), 'damaged');
 
-    restoreBackup(backupDirectory, dataDirectory, { overwrite: true });
+    restoreData(backupDirectory, dataDirectory, { overwrite: true });
 
     assert.equal((await createClient(openServer(dataDirectory).app).post('/sessions')).status, 201);
   });
@@ -178,7 +178,7 @@ describe('restore', () => {
       damageBackup(backupDirectory);
 
       assert.throws(
-        () => restoreBackup(backupDirectory, dataDirectory, { overwrite: true }),
+        () => restoreData(backupDirectory, dataDirectory, { overwrite: true }),
         expectedMessage,
       );
 

@@ -22,7 +22,7 @@ const ENTRY_NAMES = [
 ];
 
 /** Copies and checks the whole backup before it replaces anything in `dataDirectory`. */
-export function restoreBackup(
+export function restoreData(
   backupDirectory: string,
   dataDirectory: string,
   { overwrite = false }: { overwrite?: boolean } = {},
