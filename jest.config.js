@@ -2,7 +2,8 @@ const MODULE_ALIASES = {
   '^@/(.*)$': '<rootDir>/src/$1',
   // The Node build of axios reaches the API stand-in over real HTTP.
   '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
-  '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  '^lucide-react-native/icons/(.*)$':
+    '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
 };
 
 function createPlatformProject(platform) {

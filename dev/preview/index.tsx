@@ -4,7 +4,6 @@ import './textInputState';
 import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 
-
 import { createPreviewServices } from './services';
 
 const services = createPreviewServices();

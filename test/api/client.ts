@@ -51,7 +51,13 @@ export function connectTestApi() {
       for (const vehicle of vehicles) savedVehicles.push(await client.post('/vehicles', vehicle));
       const { lat, lng } = RIYADH;
       const createQuote = (fields) =>
-        client.post('/quotes', { description: 'Left headlight', lat, lng, radiusKm: 25, ...fields });
+        client.post('/quotes', {
+          description: 'Left headlight',
+          lat,
+          lng,
+          radiusKm: 25,
+          ...fields,
+        });
       return { credentials, client, vehicles: savedVehicles, createQuote };
     },
 

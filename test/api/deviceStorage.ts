@@ -6,7 +6,12 @@ export function buildDeviceStorage({ guest, language, city, storage }) {
   const values = {
     'session.credentials': guest?.credentials,
     'app.language': language,
-    'device.location': city && { mode: 'manual', lat: city.lat, lng: city.lng, manualLocation: city },
+    'device.location': city && {
+      mode: 'manual',
+      lat: city.lat,
+      lng: city.lng,
+      manualLocation: city,
+    },
     ...storage,
   };
   return mapValues(pickBy(values), (value) => JSON.stringify(value));

@@ -4,13 +4,32 @@ import range from 'lodash/range';
 
 const HOUR_MS = 60 * 60 * 1000;
 
-export const CAMRY = { vin: '4T1B11HK1JU512048', make: 'Toyota', model: 'Camry', year: 2018, engine: '2.5L', decoded: true };
+export const CAMRY = {
+  vin: '4T1B11HK1JU512048',
+  make: 'Toyota',
+  model: 'Camry',
+  year: 2018,
+  engine: '2.5L',
+  decoded: true,
+};
 export const CAMRY_2021 = { ...CAMRY, vin: '4T1G11AK5MU000001', year: 2021, decoded: false };
-export const PATROL = { vin: 'JN8AY25Y1K9012345', make: 'Nissan', model: 'Patrol', year: 2019, decoded: true };
+export const PATROL = {
+  vin: 'JN8AY25Y1K9012345',
+  make: 'Nissan',
+  model: 'Patrol',
+  year: 2019,
+  decoded: true,
+};
 /** The decoder suggests Toyota and 2017 for it, and no model. */
 export const UNDECODABLE_TOYOTA_VIN = 'MR2B19F36H1000000';
 
-export const RIYADH = { nameEn: 'Riyadh', nameAr: 'الرياض', countryCode: 'SA', lat: 24.68773, lng: 46.72185 };
+export const RIYADH = {
+  nameEn: 'Riyadh',
+  nameAr: 'الرياض',
+  countryCode: 'SA',
+  lat: 24.68773,
+  lng: 46.72185,
+};
 
 /** A demo part for CAMRY with three images and six offers in Riyadh. */
 export const BRAKE_PADS_ID = 'BP-TY-0418';
@@ -21,7 +40,15 @@ export const PART_WITHOUT_OFFERS_ID = 'FX-NONE';
 export const PART_WITH_500_OFFERS_ID = 'FX-500';
 
 export function buildPartRow(fields) {
-  return { part_id: fields.sku, name_en: '', name_ar: '', oe_numbers: '', brand: '', category: 'body', ...fields };
+  return {
+    part_id: fields.sku,
+    name_en: '',
+    name_ar: '',
+    oe_numbers: '',
+    brand: '',
+    category: 'body',
+    ...fields,
+  };
 }
 
 export function buildOfferRow({ stockAgeHours = 1, ...fields }) {
@@ -56,7 +83,8 @@ const PART_ROWS = [
   { sku: SUN_VISOR_ID, name_en: 'Sun visor', name_ar: 'شماسة', oe_numbers: '74320-06610' },
   {
     sku: LONG_NAME_PART_ID,
-    name_en: 'Panoramic sunroof sliding glass panel assembly with motor, wind deflector and drain tubes',
+    name_en:
+      'Panoramic sunroof sliding glass panel assembly with motor, wind deflector and drain tubes',
     name_ar: 'طقم زجاج فتحة السقف البانورامية المنزلقة مع المحرك وحاجز الهواء وأنابيب التصريف',
     oe_numbers: 'A-205-780-00-21-9051;63201-06240;63201-06241;63201-33180',
     brand: 'Continental Automotive Systems',
@@ -68,7 +96,13 @@ const PART_ROWS = [
 const OFFER_ROWS = [
   { sku: SUN_VISOR_ID, stockAgeHours: 30 },
   { sku: LONG_NAME_PART_ID, branch_id: 'long-name-0', price: 12345.5, quantity: 1200 },
-  { sku: LONG_NAME_PART_ID, branch_id: 'long-name-1', price: 9870, condition: 'refurbished', stockAgeHours: 100 },
+  {
+    sku: LONG_NAME_PART_ID,
+    branch_id: 'long-name-1',
+    price: 9870,
+    condition: 'refurbished',
+    stockAgeHours: 100,
+  },
   ...range(500).map((index) => ({
     sku: PART_WITH_500_OFFERS_ID,
     branch_id: `long-name-${index}`,
@@ -79,6 +113,18 @@ const OFFER_ROWS = [
 export const FIXTURE_ROWS = [
   ['stores', range(500).map(buildBranchRow)],
   ['parts', PART_ROWS.map(buildPartRow)],
-  ['compatibility', [{ sku: SUN_VISOR_ID, make: 'Toyota', model: 'Camry', year_from: 2015, year_to: 2019, source: 'catalog' }]],
+  [
+    'compatibility',
+    [
+      {
+        sku: SUN_VISOR_ID,
+        make: 'Toyota',
+        model: 'Camry',
+        year_from: 2015,
+        year_to: 2019,
+        source: 'catalog',
+      },
+    ],
+  ],
   ['offers', OFFER_ROWS.map(buildOfferRow)],
 ];

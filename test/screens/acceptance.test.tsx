@@ -9,7 +9,7 @@ const QUERY_LABEL = 'Which part do you need?';
 
 function listOfferDistances() {
   const lines = screen.getAllByText(/ km/);
-  return lines.map((line) => Number(/([\d.]+)\skm/.exec(line.props.children)[1]));
+  return lines.map((line) => Number(/([\d.]+) km/.exec(line.props.children)[1]));
 }
 
 describe('1. A fresh install', () => {

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import castArray from 'lodash/castArray';
 import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +16,10 @@ import { PartHeading } from '@/ui/parts/PartHeading';
 
 export default function CompareRoute(): ReactNode {
   const { t } = useTranslation();
-  const { id, offerId } = useLocalSearchParams<{ id: string; offerId: string | string[] }>();
+  const { id, ...offerParams } = useLocalSearchParams<{ id: string }>();
   const resource = usePart(id);
   const part = resource.data;
-  const offers = uniq(castArray(offerId))
+  const offers = uniq(Object.values(offerParams))
     .flatMap((selectedId) => part?.offers.find((offer) => offer.id === selectedId) ?? [])
     .slice(0, MAX_COMPARED_COUNT);
 

@@ -1,4 +1,3 @@
-
 import type { CameraService, ViewfinderProps } from '@/services/types';
 import { Text } from '@/ui/components/Text';
 import { Touchable } from '@/ui/components/Touchable';

@@ -1,4 +1,3 @@
-
 import { createEventChannel } from '@/services/eventChannel';
 import type { DialogRequest, DialogService } from '@/services/types';
 import { Button } from '@/ui/components/Button';

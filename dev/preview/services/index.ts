@@ -5,7 +5,6 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import noop from 'lodash/noop';
 
-
 import { readSettings } from '../settings';
 import { getStrings } from '../strings';
 import { camera } from './camera';

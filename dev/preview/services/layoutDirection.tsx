@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 
-
 import { DialogHost } from './dialogs';
 
 const IsNestedContext = createContext(false);

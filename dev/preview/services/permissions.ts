@@ -1,7 +1,6 @@
 import type { PermissionService } from '@/services/types';
 import { focusManager } from '@tanstack/react-query';
 
-
 import { readSettings, updateSettings } from '../settings';
 import { getStrings } from '../strings';
 import { dialogs } from './dialogs';

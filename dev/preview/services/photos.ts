@@ -1,4 +1,3 @@
-
 import { PHOTO_LONG_EDGE_PX } from '@/core/schemas/quotes';
 import { pickFromGallery } from '@/services/device/gallery';
 import type { PhotoService } from '@/services/types';

@@ -3,7 +3,7 @@ import type { ArabicTranslation } from '../translation';
 
 export const units: ArabicTranslation<typeof source> = {
   money: '{{amount}} {{currency}}',
-  distance: '{{distance}}\u00A0كم',
+  distance: '{{distance}} كم',
   justNow: 'قبل لحظات',
   minutesAgo_zero: 'قبل لحظات',
   minutesAgo_one: 'قبل دقيقة',

@@ -1,6 +1,6 @@
 export const units = {
   money: '{{currency}} {{amount}}',
-  distance: '{{distance}}\u00A0km',
+  distance: '{{distance}} km',
   justNow: 'just now',
   minutesAgo_one: '{{count}} min ago',
   minutesAgo_other: '{{count}} min ago',

@@ -1,5 +1,9 @@
 import type { MaterialTopTabNavigationOptions } from 'expo-router/js-top-tabs';
-import type { NavigationHelpers, ParamListBase, TabNavigationState } from 'expo-router/react-navigation';
+import type {
+  NavigationHelpers,
+  ParamListBase,
+  TabNavigationState,
+} from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';

@@ -16,7 +16,9 @@ export function CompareButton({ partId, selection }: CompareButtonProps): ReactN
   const { t } = useTranslation();
   const count = selection.selectedIds.length;
   const canCompare = count >= MIN_COMPARED_COUNT;
-  const params = { id: partId, offerId: selection.selectedIds };
+  // The router would join an array with commas, which an id may contain.
+  const offerParams = selection.selectedIds.map((offerId, index) => [`offer${index}`, offerId]);
+  const params = { id: partId, ...Object.fromEntries(offerParams) };
 
   return (
     <>

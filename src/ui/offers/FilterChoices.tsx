@@ -55,7 +55,11 @@ export function FilterChoices({ choices, stores, onChange }: FilterChoicesProps)
         />
         {!hasLocation && <Hint text={t('location.required')} />}
       </Column>
-      <SwitchRow label={t('filters.inStock')} isOn={inStock} onChange={(isOn) => onChange({ inStock: isOn || undefined })} />
+      <SwitchRow
+        label={t('filters.inStock')}
+        isOn={inStock}
+        onChange={(isOn) => onChange({ inStock: isOn || undefined })}
+      />
       <Column gap="sm">
         <SectionTitle title={t('offers.fields.condition')} />
         <Row isWrapping>

@@ -54,7 +54,9 @@ for (const [vehicle, badge] of [
   [CAMRY, 'Confirmed'],
   [CAMRY_2021, 'Not confirmed'],
 ]) {
-  test(`4. A part for 2015 to 2019 is, for a ${vehicle.year} vehicle, "${badge}"`, async ({ app }) => {
+  test(`4. A part for 2015 to 2019 is, for a ${vehicle.year} vehicle, "${badge}"`, async ({
+    app,
+  }) => {
     await app.open('/', { guest: await app.api.createGuest([vehicle]) });
 
     await app.fillSearch('sun visor');
@@ -70,9 +72,9 @@ test('5. With the permission denied, a chosen city sorts offers by distance', as
   await app.fillSearch('04465-33480');
   await app.pressButton(/^Front brake pad set/);
 
-  await expect(app.getText(/\skm/)).toHaveCount(6);
-  const lines = await app.getText(/\skm/).allTextContents();
-  const distances = lines.map((line) => Number(/([\d.]+)\skm/.exec(line)[1]));
+  await expect(app.getText(/ km/)).toHaveCount(6);
+  const lines = await app.getText(/ km/).allTextContents();
+  const distances = lines.map((line) => Number(/([\d.]+) km/.exec(line)[1]));
   expect(distances).toEqual(distances.toSorted((first, second) => first - second));
 });
 
@@ -86,10 +88,13 @@ test('6. Within 10 km and in stock only, no other offer remains', async ({ app }
   await app.pressButton('Apply');
   await app.pressButton(/^Front brake pad set.*3 offers/);
 
-  await expect(app.getText(/\skm.*New/)).toHaveText([/Al Olaya/, /Al Malaz/, /Al Muruj/]);
+  await expect(app.getText(/ km.*New/)).toHaveText([/Al Olaya/, /Al Malaz/, /Al Muruj/]);
 });
 
-test('7. The language button makes the app Arabic and right-to-left, also after a restart', async ({ app, page }) => {
+test('7. The language button makes the app Arabic and right-to-left, also after a restart', async ({
+  app,
+  page,
+}) => {
   await app.open();
 
   await app.pressButton(/Switch to Arabic/);

@@ -7,7 +7,11 @@ async function openFavourites(app) {
 
   async function buildFavourite(partId, offerChanges) {
     const part = await guest.client.get(`/parts/${partId}`);
-    return createFavourite(part, offerChanges && { ...part.offers[0], ...offerChanges }, new Date());
+    return createFavourite(
+      part,
+      offerChanges && { ...part.offers[0], ...offerChanges },
+      new Date(),
+    );
   }
 
   const favourites = await Promise.all([

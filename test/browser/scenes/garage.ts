@@ -1,6 +1,13 @@
 import range from 'lodash/range';
 
-import { createFaultScene, goOffline, localize, openAsDriver, pressTranslated, waitForTranslated } from './steps';
+import {
+  createFaultScene,
+  goOffline,
+  localize,
+  openAsDriver,
+  pressTranslated,
+  waitForTranslated,
+} from './steps';
 import { CAMRY, PATROL, UNDECODABLE_TOYOTA_VIN } from '../../api/fixtures';
 
 async function openWithVehicles(app, url = '/garage') {

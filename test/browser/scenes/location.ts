@@ -1,4 +1,10 @@
-import { createFaultScene, localize, openAsDriver, pressTranslated, waitForTranslated } from './steps';
+import {
+  createFaultScene,
+  localize,
+  openAsDriver,
+  pressTranslated,
+  waitForTranslated,
+} from './steps';
 
 function createPermissionScene(locationPermission) {
   return async (app) => {

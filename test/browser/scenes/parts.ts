@@ -1,6 +1,12 @@
 import range from 'lodash/range';
 
-import { createFaultScene, goOffline, openAsDriver, pressTranslated, waitForTranslated } from './steps';
+import {
+  createFaultScene,
+  goOffline,
+  openAsDriver,
+  pressTranslated,
+  waitForTranslated,
+} from './steps';
 import { BRAKE_PADS_ID, LONG_NAME_PART_ID, PART_WITHOUT_OFFERS_ID } from '../../api/fixtures';
 
 async function openPart(app, partId = BRAKE_PADS_ID, options) {

@@ -67,5 +67,6 @@ export const QUOTE_FORM_SCENES = {
     await app.page.getByRole('alert').waitFor();
   },
   'quote-camera': (app) => app.open('/quotes/camera', { phone: { cameraPermission: 'granted' } }),
-  'quote-camera-denied': (app) => app.open('/quotes/camera', { phone: { cameraPermission: 'denied' } }),
+  'quote-camera-denied': (app) =>
+    app.open('/quotes/camera', { phone: { cameraPermission: 'denied' } }),
 };

@@ -3,7 +3,14 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 
 import { fillQuoteForm } from './quoteForm';
-import { createFaultScene, goOffline, localize, openAsDriver, pressTranslated, waitForTranslated } from './steps';
+import {
+  createFaultScene,
+  goOffline,
+  localize,
+  openAsDriver,
+  pressTranslated,
+  waitForTranslated,
+} from './steps';
 import { CAMRY, PATROL } from '../../api/fixtures';
 
 async function uploadIllustration(guest, name) {
@@ -24,16 +31,36 @@ async function createQuotes(app) {
     photoKeys: [await uploadIllustration(guest, 'radiator')],
   });
   const answered = await guest.createQuote({
-    description: localize(app, 'Left headlight, LED. The lens is cracked.', 'شمعة أمامية يسار، العدسة مكسورة.'),
+    description: localize(
+      app,
+      'Left headlight, LED. The lens is cracked.',
+      'شمعة أمامية يسار، العدسة مكسورة.',
+    ),
     oeNumber: '81150-06D71',
     contactPhone: '+966500000000',
     vehicleId: guest.vehicles[0].id,
-    photoKeys: [await uploadIllustration(guest, 'headlight'), await uploadIllustration(guest, 'headlight')],
+    photoKeys: [
+      await uploadIllustration(guest, 'headlight'),
+      await uploadIllustration(guest, 'headlight'),
+    ],
   });
-  const note = localize(app, 'Original, from a 2019 car. 30-day warranty.', 'أصلية من سيارة 2019، مع ضمان 30 يومًا.');
+  const note = localize(
+    app,
+    'Original, from a 2019 car. 30-day warranty.',
+    'أصلية من سيارة 2019، مع ضمان 30 يومًا.',
+  );
   await app.api.replyToQuote(answered.id, { price: 890 });
-  await app.api.replyToQuote(answered.id, { storeId: 'wadi', branchId: 'wadi-hair', condition: 'used', note });
-  await app.api.replyToQuote(answered.id, { storeId: 'al-masar', branchId: 'al-masar-olaya', price: 1740 });
+  await app.api.replyToQuote(answered.id, {
+    storeId: 'wadi',
+    branchId: 'wadi-hair',
+    condition: 'used',
+    note,
+  });
+  await app.api.replyToQuote(answered.id, {
+    storeId: 'al-masar',
+    branchId: 'al-masar-olaya',
+    price: 1740,
+  });
   return { guest, closed, sent, answered };
 }
 

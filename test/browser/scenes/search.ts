@@ -1,4 +1,11 @@
-import { goOffline, localize, openAsDriver, pressTranslated, waitForFault, waitForTranslated } from './steps';
+import {
+  goOffline,
+  localize,
+  openAsDriver,
+  pressTranslated,
+  waitForFault,
+  waitForTranslated,
+} from './steps';
 
 async function searchAsDriver(app, text, { mode = 'name', ...options } = {}) {
   await openAsDriver(app, '/', options);
@@ -60,12 +67,19 @@ export const SEARCH_SCENES = {
     await waitForTranslated(app, 'parts.confirmed');
   },
   'search-corrected': createSearchScene(['raditor', 'كمبرسور مكبف'], 'parts.confirmed'),
-  'search-omitted-word': createSearchScene(['oil filter purple', 'فلتر زيت بنفسجي'], 'parts.confirmed'),
+  'search-omitted-word': createSearchScene(
+    ['oil filter purple', 'فلتر زيت بنفسجي'],
+    'parts.confirmed',
+  ),
   'search-long-name': createSearchScene(['sunroof', 'البانورامية'], 'parts.notConfirmed'),
   'search-partial-number': createSearchScene(['BP-TY'], 'search.partialMatch', { mode: 'sku' }),
   'search-no-matches': createSearchScene(['81150-99Z99'], 'quotes.request', { mode: 'oe' }),
-  'search-other-mode': createSearchScene(['BP-TY-0418'], 'search.otherMode.sku.action', { mode: 'oe' }),
-  'search-invalid-barcode': createSearchScene(['20012AB'], 'search.barcodeErrors.not_digits', { mode: 'barcode' }),
+  'search-other-mode': createSearchScene(['BP-TY-0418'], 'search.otherMode.sku.action', {
+    mode: 'oe',
+  }),
+  'search-invalid-barcode': createSearchScene(['20012AB'], 'search.barcodeErrors.not_digits', {
+    mode: 'barcode',
+  }),
   'search-hidden-by-filters': createSearchScene(['brake', 'فرامل'], 'filters.hidden.title', {
     storage: { 'device.filters': { maxPrice: 1, currency: 'SAR', inStock: true } },
   }),
@@ -92,6 +106,9 @@ export const SEARCH_SCENES = {
   'scanner-rationale': createScannerScene({}, 'camera.undetermined.title'),
   'scanner-denied': createScannerScene({ cameraPermission: 'denied' }, 'camera.denied.title'),
   'scanner-blocked': createScannerScene({ cameraPermission: 'blocked' }, 'camera.blocked.title'),
-  'scanner-failed': createScannerScene({ cameraPermission: 'granted', isCameraBroken: true }, 'camera.failed.title'),
+  'scanner-failed': createScannerScene(
+    { cameraPermission: 'granted', isCameraBroken: true },
+    'camera.failed.title',
+  ),
   'unknown-route': (app) => app.open('/no/such/screen'),
 };

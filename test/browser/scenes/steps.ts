@@ -14,7 +14,10 @@ export async function openAsDriver(app, url, options) {
 
 /** Presses the first button whose name contains the translation of `key`. */
 export function pressTranslated(app, key, values) {
-  return app.page.getByRole('button', { name: app.t(key, values) }).first().click();
+  return app.page
+    .getByRole('button', { name: app.t(key, values) })
+    .first()
+    .click();
 }
 
 export function waitForTranslated(app, key, values) {

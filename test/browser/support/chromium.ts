@@ -4,7 +4,9 @@ const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-
 
 export function findChromium() {
   const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : COMMAND_NAMES;
-  const executablePath = candidates.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  const executablePath = candidates
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find(Boolean);
   if (!executablePath) {
     throw new Error(
       `Chromium was not found (tried ${candidates.join(', ')}). ` +
