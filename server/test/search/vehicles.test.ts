@@ -10,6 +10,7 @@ describe('a vehicle in the query', () => {
     ['فحمات كامري 2018', 'تيل كامري 2017 2018', 'تيل كامري 2012'],
     ['pads 2015', 'Brake pads 2012–2017', 'Brake pads 2018-23'],
     ['mazda 3 pads', 'Mazda3 brake pads', 'Mazda 6 brake pads, 3 clips'],
+    ['فحمات لكزس اي اس', 'تيل لكزس ES', 'تيل لكزس جي اس ماركة اي تي'],
     ['land cruiser pads', 'تيل لاندكروزر', 'Land Cruiser Prado brake pads'],
   ]) {
     it(`narrows "${query}" by title`, async () => {

@@ -44,7 +44,7 @@ function splitByWording(tier: TokenTier, wordingTokens: string[]): TokenTier[] {
 /**
  * Returns disjoint tiers in rank order: the part that the best reading names, the parts that the
  * other readings name, then mere mentions. Within each, parts confirmed for `vehicle` come first,
- * and within those, parts whose name has the query's wording.
+ * and within those of the best reading, parts whose name has the query's wording.
  */
 export function rankReadings(
   analyser: Analyser,

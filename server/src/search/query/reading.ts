@@ -43,8 +43,9 @@ function namesModel(phrase: Phrase): boolean {
   return phrase.vehicles.some((vehicle) => vehicle.modelKey !== null);
 }
 
-function hasOnlyTermWords(phrase: Phrase): boolean {
-  return phrase.words.every((word) => word.forms.isTermWord);
+/** True for the name of a model that is also a word of a term, as Spark is. */
+function isSingleTermWord({ words }: Phrase): boolean {
+  return words.length === 1 && words.every((word) => word.forms.isTermWord);
 }
 
 /** The year and the query's vehicle must both be in the names or in one Compatibility row. */
@@ -72,7 +73,7 @@ function matchPhrase(phrase: Phrase, { phrases }: Reading): string {
     ...listVehicleKeys(phrase).map((key) => toCompatibilityToken(key)),
   ].map(matchToken);
   // The words of one model can be in the name of another: Land Cruiser Prado is no Land Cruiser.
-  if (namesModel(phrase) && !hasOnlyTermWords(phrase)) return matchAny(meanings);
+  if (namesModel(phrase) && !isSingleTermWord(phrase)) return matchAny(meanings);
   return matchAny([...meanings, matchAll(listWordTokens(phrase).map(matchToken))]);
 }
 
@@ -96,7 +97,7 @@ function listHeadTokens({ phrases, head }: Reading): string[] {
   if (head) return listPartConcepts(head).map((concept) => toHeadToken(toConceptToken(concept.id)));
   return phrases
     .filter((phrase) => phrase.concepts.length === 0)
-    .filter((phrase) => !isRecognised(phrase) || hasOnlyTermWords(phrase))
+    .filter((phrase) => !isRecognised(phrase) || isSingleTermWord(phrase))
     .flatMap(listWordTokens)
     .map(toHeadToken);
 }
