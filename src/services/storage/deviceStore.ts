@@ -44,7 +44,11 @@ export async function openDeviceStore(storage: KeyValueStorage): Promise<DeviceS
       if (keys.length === 0) return;
       for (const key of keys) texts.delete(key);
       changes.emit();
-      await storage.multiRemove(keys);
+      await storage.multiRemove(keys).catch((error: unknown) => {
+        // The keys stay listed, without their values, so that the next removal finds them.
+        for (const key of keys) if (!texts.has(key)) texts.set(key, '');
+        throw error;
+      });
     },
     subscribe: changes.subscribe,
   };
