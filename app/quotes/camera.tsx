@@ -48,6 +48,7 @@ export default function QuoteCameraRoute(): ReactNode {
         instruction={t('quotes.photos.aim')}
         frameAspectRatio={1}
         onReady={() => setIsCameraReady(true)}
+        onError={() => setIsCameraReady(false)}
       />
     </StackScreen>
   );

@@ -25,6 +25,7 @@ interface CameraGateProps extends Pick<ViewfinderProps, 'ref' | 'onBarcodeScan' 
   instruction: string;
   /** The width of the aiming frame divided by its height. */
   frameAspectRatio: number;
+  onError?: () => void;
 }
 
 /** Shows the camera with an aiming frame and a torch, or the reason why it cannot. */
@@ -67,7 +68,10 @@ export function CameraGate(props: CameraGateProps): ReactNode {
         <camera.Viewfinder
           {...viewfinderProps}
           isTorchOn={isTorchOn}
-          onError={() => setHasFailed(true)}
+          onError={() => {
+            setHasFailed(true);
+            props.onError?.();
+          }}
         />
       )}
       <View style={[styles.frame, { aspectRatio: frameAspectRatio }]} />
