@@ -36,7 +36,7 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/src/**/__tests__/*.test.ts'],
+      testMatch: ['<rootDir>/src/**/__tests__/*.test.ts', '<rootDir>/test/release/*.test.ts'],
       moduleNameMapper: MODULE_ALIASES,
     },
     createPlatformProject('ios'),

@@ -8,18 +8,11 @@ import { View } from 'react-native';
 import { layoutDirection } from '@/services/device/layoutDirection';
 import { createEventChannel } from '@/services/eventChannel';
 
+import { createMemoryStorage } from '../../support/memoryStorage';
+
 const PHOTO_BYTES = readFileSync(join(__dirname, '../../../assets/splash-icon.png'));
 
 export const GPS_POSITION = { lat: 24.7136, lng: 46.6753 };
-
-function createStorage(rows) {
-  return {
-    getAllKeys: async () => [...rows.keys()],
-    getItem: async (key) => rows.get(key) ?? null,
-    setItem: jest.fn(async (key, text) => void rows.set(key, text)),
-    multiRemove: jest.fn(async (keys) => keys.forEach((key) => rows.delete(key))),
-  };
-}
 
 /** A request sets `permission` to `userChoice`, unless the permission is blocked. */
 function createPermissionService(methods) {
@@ -69,7 +62,7 @@ export function createTestDevice(apiUrl, storedTexts) {
   const services = {
     apiUrl,
     locale: { languageCode: 'en', regionCode: 'SA' },
-    storage: createStorage(storageRows),
+    storage: createMemoryStorage(storageRows),
     camera: createPermissionService({ Viewfinder }),
     photos: createPhotoService(photoFiles),
     location: createPermissionService({
