@@ -1,9 +1,9 @@
 import { normalizeKey } from './text';
 
-export const MIN_BARCODE_LENGTH = 8;
+const MIN_BARCODE_LENGTH = 8;
 export const MAX_BARCODE_LENGTH = 14;
 
-export type BarcodeError = 'not_digits' | 'too_short' | 'too_long';
+type BarcodeError = 'not_digits' | 'too_short' | 'too_long';
 
 /** Returns an OE number, SKU or barcode in upper case, without separators. */
 export function normalizePartNumber(partNumber: string): string {

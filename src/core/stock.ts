@@ -1,6 +1,6 @@
 const STOCK_MAX_AGE_MS = 24 * 60 * 60 * 1000;
 
-export type StockStatus = 'current' | 'outdated' | 'unconfirmed';
+type StockStatus = 'current' | 'outdated' | 'unconfirmed';
 
 /** Returns 'outdated' when `stockConfirmedAt` is more than STOCK_MAX_AGE_MS before `nowMs`. */
 export function getStockStatus(stockConfirmedAt: string | null, nowMs: number): StockStatus {

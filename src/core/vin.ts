@@ -6,7 +6,7 @@ export const VIN_FORMAT = /^[A-HJ-NPR-Z0-9]{17}$/;
 const PATTERN_POSITION = /\[[^\]]+\]|./g;
 const PATTERN_FORMAT = /^([A-Z0-9*?]|\[([A-Z0-9](-[A-Z0-9])?)+\]){1,17}$/;
 
-export type VinError =
+type VinError =
   | { kind: 'excluded_letter'; letter: string; suggestedDigit: '0' | '1' }
   | { kind: 'invalid_character'; character: string }
   | { kind: 'invalid_length'; length: number };

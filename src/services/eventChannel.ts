@@ -1,4 +1,4 @@
-export interface EventChannel<Event> {
+interface EventChannel<Event> {
   emit(event: Event): void;
   /** Returns the unsubscriber. */
   subscribe(listener: (event: Event) => void): () => void;

@@ -3,7 +3,7 @@ import { isAxiosError, isCancel } from 'axios';
 import { errorResponseSchema, type ErrorCode, type ErrorResponse } from '@/core/schemas/errors';
 
 /** A server code, 'unreachable' when the API did not answer, or 'cancelled' after an abort. */
-export type ApiErrorCode = ErrorCode | 'unreachable' | 'cancelled';
+type ApiErrorCode = ErrorCode | 'unreachable' | 'cancelled';
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

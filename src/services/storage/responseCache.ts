@@ -28,7 +28,7 @@ export const RECORD_CACHE: CachePolicy = {
   maxBytes: MEGABYTE,
 };
 
-export interface CachedResponse<Data> {
+interface CachedResponse<Data> {
   data: Data;
   savedAt: number;
 }
