@@ -84,7 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: SIZES.compactControl,
     paddingHorizontal: SPACING.md,
   },
-  flexible: { flexGrow: 1 },
+  flexible: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   primary: { backgroundColor: colors.primary },
   secondary: { borderWidth: 1, borderColor: colors.controlBorder, backgroundColor: colors.surface },
   danger: { borderWidth: 1, borderColor: colors.danger, backgroundColor: colors.surface },

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Category } from '@/core/schemas/parts';
 
@@ -8,6 +8,9 @@ import { CategoryIllustration } from '../illustrations/CategoryIllustration';
 import { createThemedStyles } from '../theme';
 import { RADII } from '../tokens';
 import { Icon } from './Icon';
+
+/** In a shorter window the picture shrinks, so that the button below it stays in view. */
+const MIN_FULL_SIZE_HEIGHT = 700;
 
 interface StatePictureProps {
   category: Category;
@@ -17,23 +20,23 @@ interface StatePictureProps {
 /** The picture of an empty or failed state: a part, with an icon that says what happened. */
 export function StatePicture({ category, icon }: StatePictureProps): ReactNode {
   const styles = useStyles();
+  const size = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT ? 48 : 84;
   return (
-    <View style={styles.circle}>
-      <CategoryIllustration category={category} size={84} />
-      <View style={styles.icon}>
-        <Icon icon={icon} size={22} color="onPrimary" />
+    <View style={[styles.circle, { padding: size / 4 }]}>
+      <CategoryIllustration category={category} size={size} />
+      <View style={[styles.icon, { padding: size / 8 }]}>
+        <Icon icon={icon} size={20} color="onPrimary" />
       </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  circle: { padding: 20, borderRadius: RADII.pill, backgroundColor: colors.imageSurface },
+  circle: { borderRadius: RADII.pill, backgroundColor: colors.imageSurface },
   icon: {
     position: 'absolute',
-    end: -6,
+    end: -12,
     bottom: -4,
-    padding: 10,
     borderWidth: 3,
     borderRadius: RADII.pill,
     borderColor: colors.surface,

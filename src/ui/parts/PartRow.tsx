@@ -4,7 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import type { Money } from '@/core/schemas/common';
 import type { Part } from '@/core/schemas/parts';
-import { joinDetails, joinSpokenParts, toSpokenCode, type OptionalText } from '@/i18n/text';
+import {
+  isolateText,
+  joinDetails,
+  joinSpokenParts,
+  toSpokenCode,
+  type OptionalText,
+} from '@/i18n/text';
 import { useFormatter } from '@/providers/LanguageProvider';
 
 import { Badge, type BadgeProps } from '../components/Badge';
@@ -14,10 +20,11 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { Price } from '../offers/Price';
 import { SPACING } from '../tokens';
-import { PartImage } from './PartImage';
+import { MAX_COMPACT_FONT_SCALE } from '../typography';
+import { PartImage, usePartImageSize } from './PartImage';
 
 interface PartRowProps {
-  part: Pick<Part, 'nameAr' | 'nameEn' | 'imageUrls' | 'category'>;
+  part: Pick<Part, 'nameAr' | 'nameEn' | 'imageUrls' | 'category'> & { brand?: string | null };
   /** The part's name. */
   children: ReactNode;
   oeNumber: string | undefined;
@@ -37,6 +44,7 @@ export function PartRow(props: PartRowProps): ReactNode {
   const pricePrefix = props.isStartingPrice ? t('offers.from') : undefined;
   const spokenLabel = joinSpokenParts([
     getName(part),
+    part.brand,
     oeNumber && toSpokenCode(oeNumber),
     ...badges.map((badge) => badge.label),
     ...details,
@@ -45,7 +53,20 @@ export function PartRow(props: PartRowProps): ReactNode {
 
   return (
     <Touchable aria-label={spokenLabel} onPress={onPress} style={styles.row}>
-      <PartImage part={part} />
+      <Column style={{ width: usePartImageSize() }}>
+        <PartImage part={part} />
+        {part.brand ? (
+          <Text
+            variant="caption"
+            color="textMuted"
+            isCentered
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {isolateText(part.brand)}
+          </Text>
+        ) : null}
+      </Column>
       <Column gap="xs" isFlexible style={styles.content}>
         {children}
         <Row isWrapping style={styles.tags}>

@@ -2,7 +2,6 @@ import { Fragment, type ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import type { TextRange } from '@/core/schemas/search';
-import { isolateText } from '@/i18n/text';
 import { useIsRtl } from '@/providers/LanguageProvider';
 
 import { Text } from '../components/Text';
@@ -12,10 +11,9 @@ import { getScript } from '../typography';
 interface HighlightedNameProps {
   name: string;
   ranges: TextRange[];
-  brand: string | null;
 }
 
-export function HighlightedName({ name, ranges, brand }: HighlightedNameProps): ReactNode {
+export function HighlightedName({ name, ranges }: HighlightedNameProps): ReactNode {
   const backgroundColor = useColors().highlight;
   return (
     <Text variant="name" script={getScript(name, useIsRtl())} numberOfLines={3}>
@@ -26,9 +24,6 @@ export function HighlightedName({ name, ranges, brand }: HighlightedNameProps): 
         </Fragment>
       ))}
       {name.slice(ranges.at(-1)?.[1])}
-      {brand !== null && (
-        <Text variant="caption" color="textMuted">{` ·\u00A0${isolateText(brand)}`}</Text>
-      )}
     </Text>
   );
 }

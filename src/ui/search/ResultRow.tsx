@@ -45,11 +45,7 @@ export const ResultRow = memo(function ResultRow({ result, onOpen }: ResultRowPr
       isStartingPrice={offerCount > 1}
       onPress={() => onOpen(result.id)}
     >
-      <HighlightedName
-        brand={result.brand}
-        name={result[nameField]}
-        ranges={result.highlights?.[nameField] ?? []}
-      />
+      <HighlightedName name={result[nameField]} ranges={result.highlights?.[nameField] ?? []} />
     </PartRow>
   );
 });

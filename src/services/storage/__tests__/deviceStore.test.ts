@@ -1,5 +1,5 @@
-import { openDeviceStore } from '../deviceStore';
 import { createMemoryStorage } from '../../../../test/support/memoryStorage';
+import { openDeviceStore } from '../deviceStore';
 
 async function openStoreWithUnreadableRow() {
   const storage = createMemoryStorage(

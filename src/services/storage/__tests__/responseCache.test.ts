@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createMemoryStorage } from '../../../../test/support/memoryStorage';
 import { openDeviceStore } from '../deviceStore';
 import {
   CATALOGUE_CACHE,
@@ -7,7 +8,6 @@ import {
   RECORD_CACHE,
   writeCachedResponse,
 } from '../responseCache';
-import { createMemoryStorage } from '../../../../test/support/memoryStorage';
 
 const HOUR_MS = 60 * 60 * 1000;
 /** Holds two of the 40-character responses below. */
