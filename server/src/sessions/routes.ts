@@ -51,7 +51,7 @@ const deleteSessionRoute = createRoute({
 
 export function createSessionRoutes(dependencies: Dependencies): OpenAPIHono {
   const repository = createSessionRepository(dependencies);
-  const eraseSession = createSessionEraser(dependencies);
+  const { eraseSession, finishErasures } = createSessionEraser(dependencies);
   const router = createRouter();
 
   router.openapi(postSessionRoute, (c) =>
@@ -61,6 +61,11 @@ export function createSessionRoutes(dependencies: Dependencies): OpenAPIHono {
   router.openapi(patchSessionRoute, (c) =>
     c.json(repository.updateSession(c.var.sessionId, c.req.valid('json')), 200),
   );
+  // A client that repeats a deletion reads 401 as its confirmation, so the 401 must not come early.
+  router.delete(deleteSessionRoute.path, async (c, next) => {
+    if (!c.var.principal) await finishErasures();
+    await next();
+  });
   router.openapi(deleteSessionRoute, async (c) => {
     await eraseSession(c.var.sessionId);
     return c.body(null, 204);

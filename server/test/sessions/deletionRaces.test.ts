@@ -67,7 +67,7 @@ describe('a deletion that races', () => {
 
   it('makes an upload that is being encoded fail as unauthorized and save nothing', async () => {
     const { saveUpload } = createMediaRepository(server.dependencies);
-    const eraseSession = createSessionEraser(server.dependencies);
+    const { eraseSession } = createSessionEraser(server.dependencies);
     const bytes = await createImage().toBuffer();
 
     const [upload] = await Promise.allSettled([
@@ -94,6 +94,28 @@ describe('a deletion that races', () => {
     await buyer.delete('/sessions/me');
 
     assert.deepEqual(listValuesOnDisk(server, personalValues), []);
+  });
+
+  it('answers a repeated request only once the data is gone', async () => {
+    const personalValues = await addPersonalData({ buyer, najd });
+    const firstDeletion = buyer.delete('/sessions/me');
+    await buyer.get('/sessions/me');
+
+    const { status } = await buyer.delete('/sessions/me');
+
+    assert.deepEqual([status, listValuesOnDisk(server, personalValues)], [401, []]);
+    await firstDeletion;
+  });
+
+  it('repeats a failed compaction before it answers a repeated request', async (context) => {
+    const personalValues = await addPersonalData({ buyer, najd });
+    const { mock } = context.mock.method(server.dependencies.guests.$client, 'exec');
+    mock.mockImplementationOnce(() => assert.fail('Injected VACUUM failure'));
+    await buyer.delete('/sessions/me');
+
+    const { status } = await buyer.delete('/sessions/me');
+
+    assert.deepEqual([status, listValuesOnDisk(server, personalValues)], [401, []]);
   });
 
   it('erases both of two sessions that are deleted together', async () => {
