@@ -30,6 +30,8 @@ export function useUpdateSession(): UseMutationResult<Session, ApiError, Session
       void queryClient.cancelQueries({ queryKey: SESSION_KEY });
       queryClient.setQueryData(SESSION_KEY, session);
     },
+    // If only the response was lost, the server holds values that the cache does not.
+    onError: () => void queryClient.invalidateQueries({ queryKey: SESSION_KEY }),
   });
 }
 

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EMPTY_SEARCH } from '@/core/searchInput';
+import { useRuntime } from '@/providers/RuntimeProvider';
 import { useSearchController } from '@/providers/SearchProvider';
 import { useShowSnackbar } from '@/providers/SnackbarProvider';
 
@@ -12,6 +14,12 @@ export function useSessionNotices(): void {
   const { t } = useTranslation();
   const showSnackbar = useShowSnackbar();
   const { changeInput } = useSearchController();
+  const { sessionManager } = useRuntime();
+
+  useEffect(() => {
+    const missedEvent = sessionManager.getLastEvent();
+    if (missedEvent) showSnackbar({ text: t(`settings.events.${missedEvent}`) });
+  }, [sessionManager, showSnackbar, t]);
 
   useSessionEvent((event) => {
     if (event === 'deviceErased') changeInput(EMPTY_SEARCH);

@@ -14,6 +14,8 @@ type ClearableText = ReturnType<typeof createClearableSchema<string>>;
 export function parsePhone(text: string, country?: CountryCode): string | null {
   const cleanText = normalizeDigits(removeInvisibleCharacters(text.normalize('NFKC')))
     .trim()
+    // In right-to-left text, people type the plus sign last so that it shows on the left.
+    .replace(/^(.+)\+$/, '+$1')
     .replace(/^\(?(00|\+)/, '+');
   const phone = parsePhoneNumberFromString(cleanText, { defaultCountry: country, extract: false });
   return phone?.isValid() ? phone.number : null;

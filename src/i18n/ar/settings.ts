@@ -16,7 +16,7 @@ export const settings: ArabicTranslation<typeof source> = {
     searchCountry: 'ابحث عن دولة',
     hint: 'ترى المتاجر اسمك ورقمك في طلبات التسعير التي ترسلها فقط، ولا ترى بريدك أبدًا.',
     invalidPhone: 'الرقم غير صحيح. تأكد منه ومن مفتاح الدولة.',
-    invalidEmail: 'اكتب بريدًا صحيحًا مثل name@example.com.',
+    invalidEmail: 'اكتب بريدًا صحيحًا مثل name@example.com',
     save: 'احفظ بيانات التواصل',
     saving: 'جارٍ الحفظ…',
     saved: 'تم الحفظ',
@@ -27,7 +27,7 @@ export const settings: ArabicTranslation<typeof source> = {
     hint: 'ابدأ من جديد كزائر',
     question: 'تسجيل الخروج؟',
     warning:
-      'ستبقى سياراتك وطلبات التسعير وبيانات التواصل على خادمنا، ولن تستطيع فتحها أو حذفها بعد ذلك. تبقى المفضلة على جوالك.',
+      'ستبقى سياراتك وطلبات التسعير وبيانات التواصل على خادمنا، ولن تستطيع فتحها أو حذفها بعد ذلك. تظل طلباتك المفتوحة ظاهرة للمتاجر، وتبقى المفضلة على جوالك.',
     deleteInstead: 'احذفها بدلًا من ذلك',
   },
   deletion: {
@@ -38,6 +38,7 @@ export const settings: ArabicTranslation<typeof source> = {
     warning: 'لا يمكن التراجع عن الحذف. ستتابع كزائر جديد.',
     keep: 'احتفظ ببياناتي',
     pending: 'الحذف قيد الانتظار',
+    stillPending: 'لم يؤكد خادمنا الحذف بعد. سنواصل المحاولة.',
     failed: 'تعذّر مسح كل البيانات من جوالك. حاول مرة أخرى.',
     items: {
       server: 'من خادمنا',
@@ -58,5 +59,6 @@ export const settings: ArabicTranslation<typeof source> = {
     deviceErased: 'تم مسح بياناتك من الجوال. ننتظر تأكيد الخادم…',
     deletionPending: 'تم مسح بياناتك من الجوال، وسنحذفها من خادمنا فور توفر الاتصال.',
     deletionConfirmed: 'تم حذف بياناتك. أنت الآن زائر جديد.',
+    pendingDeletionConfirmed: 'تم حذف بياناتك السابقة من خادمنا أيضًا.',
   },
 };

@@ -19,6 +19,7 @@ export const privacy = {
       contact: 'Your name, phone and e-mail, if you add them.',
       quotes:
         'Requests that you send, with their photos, replies and the location that you sent them from.',
+      uploads: 'Photos of a request that failed to send, for about a day.',
       searches: 'Searches, and the location sent with them, are answered and not kept.',
     },
   },
@@ -39,5 +40,5 @@ export const privacy = {
     },
   },
   deletion:
-    '“Delete my session data” in Settings removes all of this at once, except your language. A backup of our server keeps its copy until that backup is replaced.',
+    '“Delete my session data” in Settings removes all of this, except your language. A backup of our server keeps its copy until that backup is replaced, and a store may keep what it has already read.',
 };

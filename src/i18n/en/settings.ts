@@ -24,7 +24,7 @@ export const settings = {
     hint: 'Start again as a new guest',
     question: 'Log out?',
     warning:
-      'Your cars, quote requests and contact details stay on our server, and you will not be able to open or delete them again. Favourites stay on this phone.',
+      'Your cars, quote requests and contact details stay on our server, and you will not be able to open or delete them again. Stores still see your open requests. Favourites stay on this phone.',
     deleteInstead: 'Delete them instead',
   },
   deletion: {
@@ -35,6 +35,7 @@ export const settings = {
     warning: 'This cannot be undone. You will carry on as a new guest.',
     keep: 'Keep my data',
     pending: 'Deletion pending',
+    stillPending: 'Our server has not confirmed it yet. We will keep trying.',
     failed: 'Your phone could not erase everything. Please try again.',
     items: {
       server: 'From our server',
@@ -52,8 +53,10 @@ export const settings = {
   events: {
     expired: 'Your session ended. You are now a new guest.',
     loggedOut: 'Logged out. You are now a new guest.',
-    deviceErased: 'This phone is erased. Waiting for our server…',
-    deletionPending: 'This phone is erased. Our server’s copy will go as soon as we can reach it.',
+    deviceErased: 'Your data is off this phone. Waiting for our server…',
+    deletionPending:
+      'Your data is off this phone. Our server’s copy will go as soon as we can reach it.',
     deletionConfirmed: 'Your data is deleted. You are now a new guest.',
+    pendingDeletionConfirmed: 'Your earlier data is now deleted from our server too.',
   },
 };

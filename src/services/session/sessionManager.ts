@@ -12,19 +12,28 @@ import type { Services } from '../types';
 import { CREDENTIALS, openGuestSession } from './guestSession';
 import { addPendingDeletion, PENDING_DELETIONS, sendPendingDeletions } from './pendingDeletions';
 
+const DELETION_RETRY_INTERVAL_MS = 30_000;
+
 export type SessionEvent =
-  'expired' | 'loggedOut' | 'deviceErased' | 'deletionPending' | 'deletionConfirmed';
+  | 'expired'
+  | 'loggedOut'
+  | 'deviceErased'
+  | 'deletionConfirmed'
+  | 'deletionPending'
+  | 'pendingDeletionConfirmed';
 
 export interface SessionManager {
   /** Returns the client of the current session. Each session has its own. */
   getApi(): AxiosInstance;
   subscribe(listener: (event: SessionEvent) => void): () => void;
+  /** A deletion that is resumed at launch can end before the first screen subscribes. */
+  getLastEvent(): SessionEvent | undefined;
   /** Drops the token and the session's data on the device. The server keeps its records. */
   logOut(): Promise<void>;
   /** Erases the device at once, then asks the server. Rejects only when the device fails. */
   deleteSessionData(): Promise<void>;
-  /** Continues a deletion that the server has not confirmed, if there is one. */
-  resumeDeletion(): Promise<void>;
+  /** Continues a deletion that the server has not confirmed. Resolves with true if none remains. */
+  resumeDeletion(): Promise<boolean>;
   dispose(): void;
 }
 
@@ -40,11 +49,19 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
   const events = createEventChannel<SessionEvent>();
   const deletionClient = createHttpClient(services.apiUrl);
   let session = openGuestSession(services, store, handleSettledRequest);
+  let lastEvent: SessionEvent | undefined;
+  // False from an expiry to the next success, or a proxy that drops every token would cause a loop.
+  let canExpire = true;
+  const retryTimer = setInterval(() => resumeDeletion().catch(noop), DELETION_RETRY_INTERVAL_MS);
+  events.subscribe((event) => (lastEvent = event));
 
   function handleSettledRequest(error?: ApiError): void {
     connectionMonitor.reportOutcome(error);
+    if (!error) canExpire = true;
+    if (error?.code !== 'unauthorized' || !canExpire) return;
+    canExpire = false;
     // If the token cannot be removed, it expires again at the next start.
-    if (error?.code === 'unauthorized') replaceSession('expired', ['session.']).catch(noop);
+    replaceSession('expired', ['session.']).catch(noop);
   }
 
   /** Nothing is awaited before the event, so no request or render sees half of the change. */
@@ -57,30 +74,43 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     await Promise.all([keyRemoval, services.photos.clearImageCache()]);
   }
 
-  async function deleteSessionData(): Promise<void> {
-    const credentials = readValue(store, CREDENTIALS);
-    if (credentials) await addPendingDeletion(store, credentials.token);
+  function eraseDevice(): Promise<void> {
     services.photos.deleteAllPhotos();
-    await replaceSession('deviceErased', ['device.', 'session.']);
-    const isConfirmed = await sendPendingDeletions(store, deletionClient);
-    events.emit(isConfirmed ? 'deletionConfirmed' : 'deletionPending');
+    return replaceSession('deviceErased', ['device.', 'session.']);
   }
 
-  async function resumeDeletion(): Promise<void> {
+  async function deleteSessionData(): Promise<void> {
+    const token = readValue(store, CREDENTIALS)?.token;
+    // A full storage must not prevent the deletion: the in-memory copy has the token.
+    if (token) await addPendingDeletion(store, token).catch(noop);
+    await eraseDevice();
+    if (await sendPendingDeletions(store, deletionClient)) return events.emit('deletionConfirmed');
+    // If the storage was full, the erasure has freed space for the token.
+    if (token) await addPendingDeletion(store, token);
+    events.emit('deletionPending');
+  }
+
+  async function resumeDeletion(): Promise<boolean> {
     const pendingTokens = readValue(store, PENDING_DELETIONS);
-    if (pendingTokens.length === 0) return;
-    const credentials = readValue(store, CREDENTIALS);
+    if (pendingTokens.length === 0) return true;
+    const token = readValue(store, CREDENTIALS)?.token;
     // The app was killed after it recorded the deletion and before it erased the device.
-    if (credentials && pendingTokens.includes(credentials.token)) return deleteSessionData();
-    if (await sendPendingDeletions(store, deletionClient)) events.emit('deletionConfirmed');
+    if (token && pendingTokens.includes(token)) await eraseDevice();
+    const isConfirmed = await sendPendingDeletions(store, deletionClient);
+    if (isConfirmed) events.emit('pendingDeletionConfirmed');
+    return isConfirmed;
   }
 
   return {
     getApi: () => session.api,
     subscribe: events.subscribe,
+    getLastEvent: () => lastEvent,
     logOut: () => replaceSession('loggedOut', ['session.']),
     deleteSessionData,
     resumeDeletion,
-    dispose: () => session.close(),
+    dispose() {
+      clearInterval(retryTimer);
+      session.close();
+    },
   };
 }

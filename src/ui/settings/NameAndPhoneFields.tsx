@@ -25,6 +25,7 @@ export function NameAndPhoneFields(props: NameAndPhoneFieldsProps): ReactNode {
         onChangeText={(contactName) => onChange({ contactName })}
         autoCapitalize="words"
         autoComplete="name"
+        autoCorrect={false}
         maxLength={MAX_CONTACT_NAME_LENGTH}
         returnKeyType="done"
       />

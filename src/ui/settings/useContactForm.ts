@@ -40,10 +40,16 @@ export function useContactForm(): ContactForm {
     if (event === 'expired' && update.isSuccess) update.reset();
   });
 
+  function changeInput(changes: Partial<ContactInput>): void {
+    setEdits((currentEdits) => ({ ...currentEdits, ...changes }));
+    if (!update.isPending) update.reset();
+  }
+
   function saveContact(): void {
     setIsSubmitted(true);
-    if (!contact) return;
+    // On a small phone the keyboard would cover a field's error.
     Keyboard.dismiss();
+    if (!contact) return;
     // Only the changed fields are sent: the others may not have loaded, and must not be cleared.
     const changes = pickBy(
       contact,
@@ -61,10 +67,11 @@ export function useContactForm(): ContactForm {
   return {
     input,
     invalidFields: isSubmitted ? invalidFields : [],
-    onChange: (changes) => setEdits((currentEdits) => ({ ...currentEdits, ...changes })),
+    onChange: changeInput,
     hasEdits,
     isSaving: update.isPending,
-    isSaved: update.isSuccess && !hasEdits,
+    // After an error, the edits match the saved values when only the response was lost.
+    isSaved: (update.isSuccess || update.isError) && !hasEdits,
     saveError: update.error,
     saveContact,
   };
