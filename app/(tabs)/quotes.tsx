@@ -32,7 +32,7 @@ export default function QuotesRoute(): ReactNode {
 
   const newQuoteButton = <Button icon={Plus} label={t('quotes.new')} onPress={openQuoteForm} />;
   return (
-    <ScreenBody footer={!isEmpty && newQuoteButton}>
+    <ScreenBody savedAt={resource.savedAt} footer={!isEmpty && newQuoteButton}>
       <FlatList
         {...useScrollProps(refetch)}
         data={requests}

@@ -16,6 +16,7 @@ import { QuoteContact } from '@/ui/quotes/QuoteContact';
 import { RadiusField } from '@/ui/quotes/RadiusField';
 import { SendQuoteButton } from '@/ui/quotes/SendQuoteButton';
 import { useDraftEditor } from '@/ui/quotes/useDraftEditor';
+import { useVehicleAddition } from '@/ui/quotes/useVehicleAddition';
 import { OPACITIES } from '@/ui/tokens';
 
 export default function NewQuoteRoute(): ReactNode {
@@ -26,6 +27,7 @@ export default function NewQuoteRoute(): ReactNode {
   const submission = useQuoteSubmission(draft);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { isDescriptionValid, contactInput } = submission;
+  useVehicleAddition((vehicleId) => changeDraft({ vehicleId }));
 
   function submitForm(): void {
     setIsSubmitted(true);
@@ -89,6 +91,7 @@ export default function NewQuoteRoute(): ReactNode {
             input={contactInput}
             invalidFields={isSubmitted ? submission.invalidContactFields : []}
             onChange={(changes) => changeDraft({ contact: { ...contactInput, ...changes } })}
+            onReset={() => changeDraft({ contact: null })}
           />
         </Column>
       </ScrollContent>

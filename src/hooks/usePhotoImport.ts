@@ -7,7 +7,7 @@ import { useServices } from '@/providers/ServicesProvider';
 import { useShowSnackbar } from '@/providers/SnackbarProvider';
 import { findDraft, updateDraft } from '@/services/quotes/draftStore';
 
-/** Its variable takes or picks images and resolves with their URIs. Its data is their count. */
+/** Its variable takes or picks images and resolves with their URIs. Its data counts the imports. */
 export type PhotoImport = UseMutationResult<number, Error, () => Promise<string[]>>;
 
 /** Compresses images and attaches them to the stored draft with `draftId`. */
@@ -25,12 +25,19 @@ export function usePhotoImport(draftId: string): PhotoImport {
     await updateDraft(store, draftId, { photoFileNames: [...fileNames, fileName], failure: null });
   }
 
+  function reportFailure(): void {
+    showSnackbar({ text: t('quotes.photos.failed') });
+  }
+
   return useMutation({
     async mutationFn(getUris) {
-      const uris = await getUris();
-      for (const uri of uris) await attachPhoto(uri);
-      return uris.length;
+      let importedCount = 0;
+      // One at a time, because a decoded photo takes tens of megabytes.
+      for (const uri of await getUris()) {
+        await attachPhoto(uri).then(() => (importedCount += 1), reportFailure);
+      }
+      return importedCount;
     },
-    onError: () => showSnackbar({ text: t('quotes.photos.failed') }),
+    onError: reportFailure,
   });
 }

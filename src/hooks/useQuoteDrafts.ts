@@ -9,7 +9,9 @@ import {
   DRAFT_CONTENTS,
   DRAFT_SESSION_FIELDS,
   joinDrafts,
+  matchesQuote,
   removeDraft,
+  updateDraft,
   type QuoteDraft,
 } from '@/services/quotes/draftStore';
 
@@ -36,11 +38,14 @@ export function useDeleteDraft(): (draft: QuoteDraft) => void {
 
 /**
  * Deletes a draft, and tells the user, once the server lists its request. This ends an ordinary
- * send, and also one whose response was lost or whose app was killed.
+ * send, and also one whose response was lost or whose app was killed. Edits that the request
+ * does not hold stay as a draft with a new id.
  */
 export function useSentDraftRemoval(): void {
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const { store } = useRuntime();
+  const { haptics, generateId } = useServices();
+  const reportStorageFailure = useReportStorageFailure();
   const showSnackbar = useShowSnackbar();
   const deleteDraft = useDeleteDraft();
   const drafts = useQuoteDrafts();
@@ -48,11 +53,17 @@ export function useSentDraftRemoval(): void {
 
   const removeSentDrafts = useEffectEvent((sentQuotes: Quote[]) => {
     for (const draft of drafts) {
-      if (!sentQuotes.some((quote) => quote.idempotencyKey === draft.id)) continue;
-      deleteDraft(draft);
-      haptics.playSuccess();
-      // Sending sets `failure` until the draft is deleted, and only an edit clears it.
-      showSnackbar({ text: t(draft.failure ? 'quotes.sent' : 'quotes.sentBeforeEdits') });
+      const quote = sentQuotes.find(({ idempotencyKey }) => idempotencyKey === draft.id);
+      if (!quote) continue;
+      if (matchesQuote(draft, quote)) {
+        deleteDraft(draft);
+        haptics.playSuccess();
+        showSnackbar({ text: t('quotes.sent') });
+      } else {
+        const changes = { id: generateId(), photoKeys: {}, failure: null };
+        updateDraft(store, draft.id, changes).catch(reportStorageFailure);
+        showSnackbar({ text: t('quotes.sentBeforeEdits') });
+      }
     }
   });
   useLayoutEffect(() => removeSentDrafts(quotes ?? []), [quotes]);

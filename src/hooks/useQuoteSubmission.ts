@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
 import { parseContactInput, type ContactField, type ContactInput } from '@/core/contactInput';
 import { newQuoteSchema } from '@/core/schemas/quotes';
@@ -6,6 +7,7 @@ import type { Vehicle } from '@/core/schemas/vehicles';
 import { useSubmissionActor, useSubmissionSelector } from '@/providers/QuoteSubmissionProvider';
 import { useRuntime } from '@/providers/RuntimeProvider';
 import { useServices } from '@/providers/ServicesProvider';
+import { useShowSnackbar } from '@/providers/SnackbarProvider';
 import type { QuoteDraft } from '@/services/quotes/draftStore';
 import { createQuoteSubmission } from '@/services/quotes/submission';
 
@@ -32,6 +34,9 @@ export interface DraftSubmission {
 }
 
 export function useQuoteSubmission(draft: QuoteDraft): DraftSubmission {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showSnackbar = useShowSnackbar();
   const api = useApi();
   const { store, queryClient } = useRuntime();
   const { photos } = useServices();
@@ -54,10 +59,16 @@ export function useQuoteSubmission(draft: QuoteDraft): DraftSubmission {
     isSending && draft.photoFileNames.length > 0 && snapshot.matches({ sending: 'uploading' });
   const busyBlocker = isActorBusy && !isSending ? 'otherRequest' : null;
 
+  // The screen that started the request shows its failure itself.
+  function reportFailure(): void {
+    if (!navigation.isFocused()) showSnackbar({ text: t('quotes.failures.background') });
+  }
+
   function sendDraft(): void {
     if (!isValid) return;
     if (!location) return router.navigate('/location');
-    const submission = createQuoteSubmission({ api, store, queryClient, photos }, draft, {
+    const dependencies = { api, store, queryClient, photos, onFailure: reportFailure };
+    const submission = createQuoteSubmission(dependencies, draft, {
       description: draft.description,
       oeNumber: draft.oeNumber,
       radiusKm: draft.radiusKm,

@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { createListSchema } from '@/core/schemas/common';
 import {
@@ -8,6 +9,7 @@ import {
   type QuoteDetail,
 } from '@/core/schemas/quotes';
 import type { ApiError } from '@/services/api/apiError';
+import { replaceItem, updateCachedList } from '@/services/api/listUpdates';
 import { QUOTES_KEY } from '@/services/quotes/submission';
 import { RECORD_CACHE } from '@/services/storage/responseCache';
 
@@ -18,6 +20,14 @@ const VISIBLE_POLL_INTERVAL_MS = 5000;
 const HIDDEN_POLL_INTERVAL_MS = 30_000;
 
 const quoteListSchema = createListSchema(quoteSchema);
+
+function getQuoteKey(quoteId: string): string[] {
+  return [...QUOTES_KEY, quoteId];
+}
+
+function getQuotePath(quoteId: string): string {
+  return `/quotes/${encodeURIComponent(quoteId)}`;
+}
 
 function isOpen(quote: Quote): boolean {
   return quote.status !== 'closed';
@@ -37,8 +47,8 @@ export function useQuotes(isVisible = false): Resource<{ items: Quote[] }> {
 
 export function useQuote(quoteId: string): Resource<QuoteDetail> {
   return useResource({
-    queryKey: [...QUOTES_KEY, quoteId],
-    path: `/quotes/${encodeURIComponent(quoteId)}`,
+    queryKey: getQuoteKey(quoteId),
+    path: getQuotePath(quoteId),
     schema: quoteDetailSchema,
     cachePolicy: RECORD_CACHE,
     refetchInterval: ({ state }) =>
@@ -47,11 +57,32 @@ export function useQuote(quoteId: string): Resource<QuoteDetail> {
   });
 }
 
-export function useCloseQuote(quoteId: string): UseMutationResult<unknown, ApiError, void> {
+/** Saves the latest replies of `quotes` on the device, so that they can be opened offline. */
+export function useReplyPrefetch(quotes: Quote[]): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    for (const { id, lastReplyAt } of quotes) {
+      const queryKey = getQuoteKey(id);
+      if (queryClient.getQueryData<QuoteDetail>(queryKey)?.lastReplyAt === lastReplyAt) continue;
+      void queryClient.prefetchQuery({
+        queryKey,
+        queryFn: async ({ signal }) => (await api.get(getQuotePath(id), { signal })).data,
+        meta: { cachePolicy: RECORD_CACHE },
+        staleTime: 0,
+      });
+    }
+  }, [quotes, api, queryClient]);
+}
+
+export function useCloseQuote(quoteId: string): UseMutationResult<QuoteDetail, ApiError, void> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => api.post(`/quotes/${quoteId}/close`),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: QUOTES_KEY }),
+    mutationFn: async () => (await api.post<QuoteDetail>(`${getQuotePath(quoteId)}/close`)).data,
+    onSuccess(quote) {
+      queryClient.setQueryData(getQuoteKey(quoteId), quote);
+      updateCachedList<Quote>(queryClient, QUOTES_KEY, (quotes) => replaceItem(quotes, quote));
+    },
   });
 }

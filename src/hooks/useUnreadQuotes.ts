@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
 
 import type { Quote } from '@/core/schemas/quotes';
 import type { StoredValue } from '@/services/storage/storedValue';
 
-import { useQuotes } from './useQuotes';
+import { useQuotes, useReplyPrefetch } from './useQuotes';
 import { useSetStoredValue, useStoredValue } from './useStoredValue';
 
 /** The `lastReplyAt` that the user has seen, by quote id. */
@@ -15,12 +15,17 @@ const READ_REPLY_TIMES: StoredValue<Record<string, string>> = {
   defaultValue: {},
 };
 
+/** Returns the ids of the requests that have unread replies, and prefetches those replies. */
 export function useUnreadQuoteIds(): string[] {
   const readTimes = useStoredValue(READ_REPLY_TIMES);
-  const quotes = useQuotes().data?.items ?? [];
-  return quotes
-    .filter(({ id, lastReplyAt }) => lastReplyAt !== null && lastReplyAt > (readTimes[id] ?? ''))
-    .map((quote) => quote.id);
+  const quotes = useQuotes().data?.items;
+  const unreadQuotes = useMemo(
+    () =>
+      quotes?.filter(({ id, lastReplyAt }) => (lastReplyAt ?? '') > (readTimes[id] ?? '')) ?? [],
+    [quotes, readTimes],
+  );
+  useReplyPrefetch(unreadQuotes);
+  return unreadQuotes.map((quote) => quote.id);
 }
 
 /** Marks the replies of `quote` as read while the caller's screen is focused. */

@@ -28,9 +28,6 @@ const INITIAL_CONTEXT: SubmissionContext = {
   hasRenewedPhotoKeys: false,
 };
 
-/** Stored before the first request, so that it is what remains if the app is killed. */
-const INTERRUPTION: DraftFailure = { step: 'request', code: 'interrupted' };
-
 function getSubmission({ submission }: SubmissionContext): QuoteSubmission {
   if (!submission) throw new Error('context.submission must be set by a draft.send event');
   return submission;
@@ -65,7 +62,7 @@ export const quoteSubmissionMachine = setup({
   states: {
     draft: {},
     sending: {
-      entry: ({ context }) => getSubmission(context).recordFailure(INTERRUPTION),
+      entry: ({ context }) => getSubmission(context).recordStart(),
       on: { 'draft.send': {} },
       initial: 'uploading',
       states: {

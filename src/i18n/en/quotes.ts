@@ -3,7 +3,7 @@ export const quotes = {
   new: 'New quote',
   request: 'Send a quote request',
   sent: 'Request sent',
-  sentBeforeEdits: 'This request had already reached the stores, without your latest changes.',
+  sentBeforeEdits: 'This request had already been sent. Your later changes are kept as a draft.',
   empty: {
     title: 'No quote requests yet',
     message: 'Cannot find a part? Send a photo, and nearby stores will reply with their prices.',
@@ -43,7 +43,7 @@ export const quotes = {
     remove: 'Remove photo {{position}}',
     hint: 'Stores see the picture only. We remove its location and other hidden details.',
     rationale: 'A photo of the old part or its label helps stores to find the right one.',
-    aim: 'Show the whole part, and its number if it has one',
+    aim: 'Show the whole part and its number',
     failed: 'This photo could not be added. Try another one.',
     uploading: 'Uploading photos',
   },
@@ -58,7 +58,7 @@ export const quotes = {
   contact: {
     none: 'No contact details',
     noneHint: 'Replies still arrive here in the app.',
-    shown: 'shown to these stores',
+    shown: 'shown to stores',
     scope: 'For this request only. Your settings do not change.',
     add: 'Add',
     addSpoken: 'Add contact details',
@@ -75,7 +75,9 @@ export const quotes = {
     upload: 'A photo did not upload. Your request is saved.',
     request: 'Sending did not finish. Your request is saved.',
     refusedPhoto: 'A photo was not accepted. Remove it and try another one.',
-    limit: 'You can send 10 requests a day. The next one can go {{wait}}.',
+    quoteLimit: 'You can send 10 requests a day. The next one can go {{wait}}.',
+    uploadLimit: 'You have uploaded many photos today. More can go {{wait}}.',
+    background: 'Your request was not sent. It is saved in Quotes.',
   },
   draft: {
     untitled: 'No description yet',

@@ -1,7 +1,9 @@
+import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
 
-import { contactInputSchema } from '@/core/contactInput';
+import { contactInputSchema, parseContactInput } from '@/core/contactInput';
 import { timestampSchema } from '@/core/schemas/common';
+import type { Quote } from '@/core/schemas/quotes';
 
 import type { DeviceStore } from '../storage/deviceStore';
 import { readValue, writeValue, type StoredValue } from '../storage/storedValue';
@@ -58,6 +60,25 @@ export const DRAFT_SESSION_FIELDS: StoredValue<Record<string, SessionFields>> = 
 
 export function hasContent({ description, oeNumber, photoFileNames }: QuoteDraft): boolean {
   return description.trim() !== '' || oeNumber.trim() !== '' || photoFileNames.length > 0;
+}
+
+function hasSameContact(draft: QuoteDraft, quote: Quote): boolean {
+  if (!draft.contact) return true;
+  const { contact } = parseContactInput(draft.contact);
+  return contact?.contactName === quote.contactName && contact.contactPhone === quote.contactPhone;
+}
+
+/** Returns false when `draft` was edited after it created `quote`, whose response was lost. */
+export function matchesQuote(draft: QuoteDraft, quote: Quote): boolean {
+  const photoKeys = draft.photoFileNames.map((fileName) => draft.photoKeys[fileName]);
+  return (
+    draft.description.trim() === quote.description &&
+    draft.oeNumber.trim() === (quote.oeNumber ?? '') &&
+    draft.radiusKm === quote.radiusKm &&
+    draft.vehicleId === quote.vehicleId &&
+    isEqual(photoKeys, quote.photoKeys) &&
+    hasSameContact(draft, quote)
+  );
 }
 
 export function joinDrafts(

@@ -19,6 +19,8 @@ export type QuoteFields = Omit<NewQuote, 'photoKeys'>;
 /** The steps of sending one draft, which `quoteSubmissionMachine` runs. */
 export interface QuoteSubmission {
   draftId: string;
+  /** Marks the draft as failed in advance, which is what remains if the app is killed. */
+  recordStart(): void;
   /** Uploads the photos that have no key yet and resolves with all the keys. */
   uploadPhotos(onProgress: (fraction: number) => void): Promise<string[]>;
   forgetPhotoKeys(): void;
@@ -32,10 +34,11 @@ interface SubmissionDependencies {
   store: DeviceStore;
   queryClient: QueryClient;
   photos: PhotoService;
+  onFailure: () => void;
 }
 
 export function createQuoteSubmission(
-  { api, store, queryClient, photos }: SubmissionDependencies,
+  { api, store, queryClient, photos, onFailure }: SubmissionDependencies,
   draft: QuoteDraft,
   fields: QuoteFields,
 ): QuoteSubmission {
@@ -70,7 +73,18 @@ export function createQuoteSubmission(
   return {
     draftId: draft.id,
     forgetPhotoKeys: () => recordPhotoKeys({}),
-    recordFailure: (failure) => recordChanges({ failure }),
+
+    recordStart() {
+      // `fields` has no vehicle when that of the draft has been deleted.
+      const vehicleId = fields.vehicleId ?? null;
+      recordChanges({ vehicleId, failure: { step: 'request', code: 'interrupted' } });
+    },
+
+    recordFailure(failure) {
+      recordChanges({ failure });
+      // The end of a session has a message of its own.
+      if (failure.code !== 'unauthorized') onFailure();
+    },
 
     async uploadPhotos(onProgress) {
       const photoKeys: string[] = [];

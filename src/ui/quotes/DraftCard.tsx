@@ -2,6 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useDraftPhotoSources } from '@/hooks/useImageSources';
 import { useDeleteDraft } from '@/hooks/useQuoteDrafts';
@@ -60,10 +61,10 @@ export function DraftCard({ draft }: { draft: QuoteDraft }): ReactNode {
           maxLineCount={2}
         />
       </Touchable>
-      <Row isSpread isWrapping>
+      <Row isWrapping>
         <Thumbnails sources={sources} />
         {!isSending && (
-          <Row>
+          <Row style={styles.actions}>
             <IconButton
               icon={Trash2}
               color="textMuted"
@@ -95,3 +96,5 @@ export function DraftCard({ draft }: { draft: QuoteDraft }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ actions: { marginStart: 'auto' } });

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Quote } from '@/core/schemas/quotes';
 import { useMediaSources } from '@/hooks/useImageSources';
 import { joinSpokenParts } from '@/i18n/text';
 import { useFormatter } from '@/providers/LanguageProvider';
 
-import { QuoteHeading, QuoteStatusBadge } from './QuoteHeading';
+import { QuoteHeading } from './QuoteHeading';
 import { Thumbnails } from './Thumbnails';
 import { useQuoteDetails } from './useQuoteDetails';
 import { Card } from '../components/Card';
@@ -16,6 +15,7 @@ import { Column, Row } from '../components/Flex';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { Price } from '../offers/Price';
+import { createThemedStyles } from '../theme';
 
 interface QuoteCardProps {
   quote: Quote;
@@ -24,6 +24,7 @@ interface QuoteCardProps {
 
 export const QuoteCard = memo(function QuoteCard({ quote, isUnread }: QuoteCardProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatMoney } = useFormatter();
   const details = useQuoteDetails(quote);
   const thumbnailSources = useMediaSources(quote.photoKeys, 'thumbnail');
@@ -45,16 +46,15 @@ export const QuoteCard = memo(function QuoteCard({ quote, isUnread }: QuoteCardP
       ])}
       onPress={() => router.navigate({ pathname: '/quotes/[id]', params: { id } })}
     >
-      <Card>
+      <Card style={isUnread && styles.unread}>
         <QuoteHeading
           description={description}
-          status={status}
+          status={isUnread && status === 'answered' ? 'unread' : status}
           details={details}
           maxLineCount={2}
         />
         <Row isWrapping>
           {quote.photoKeys.length > 0 && <Thumbnails sources={thumbnailSources} />}
-          {isUnread && <QuoteStatusBadge status="unread" />}
           <Column style={styles.progress}>
             <Text variant="caption" color="textMuted">
               {progress}
@@ -69,6 +69,7 @@ export const QuoteCard = memo(function QuoteCard({ quote, isUnread }: QuoteCardP
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  unread: { borderColor: colors.success },
   progress: { flexShrink: 1, alignItems: 'flex-end', marginStart: 'auto' },
-});
+}));

@@ -14,8 +14,13 @@ import { SectionTitle } from '../components/SectionTitle';
 import { Text } from '../components/Text';
 import { NameAndPhoneFields, type NameAndPhoneFieldsProps } from '../settings/NameAndPhoneFields';
 
+interface QuoteContactProps extends NameAndPhoneFieldsProps {
+  /** Returns to the details from Settings. */
+  onReset: () => void;
+}
+
 /** The name and phone that go with one request. Changing them leaves Settings as it is. */
-export function QuoteContact(props: NameAndPhoneFieldsProps): ReactNode {
+export function QuoteContact({ onReset, ...props }: QuoteContactProps): ReactNode {
   const { t } = useTranslation();
   const { contact } = parseContactInput(props.input);
   const [isEditing, setIsEditing] = useState(contact === undefined);
@@ -57,7 +62,10 @@ export function QuoteContact(props: NameAndPhoneFieldsProps): ReactNode {
           variant="plain"
           label={t(title ? 'quotes.contact.edit' : 'quotes.contact.add')}
           spokenLabel={t(title ? 'quotes.contact.editSpoken' : 'quotes.contact.addSpoken')}
-          onPress={() => setIsEditing(true)}
+          onPress={() => {
+            if (!title) onReset();
+            setIsEditing(true);
+          }}
         />
       </Row>
     </Card>

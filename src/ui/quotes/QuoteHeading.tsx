@@ -27,18 +27,14 @@ const STATUS_BADGES = {
 
 interface QuoteHeadingProps {
   description: string;
-  status: Exclude<keyof typeof STATUS_BADGES, 'unread'>;
+  status: keyof typeof STATUS_BADGES;
   details: string;
   maxLineCount?: number;
 }
 
-export function QuoteStatusBadge({ status }: { status: keyof typeof STATUS_BADGES }): ReactNode {
-  const { t } = useTranslation();
-  return <Badge {...STATUS_BADGES[status]} label={t(`quotes.status.${status}`)} />;
-}
-
 export function QuoteHeading(props: QuoteHeadingProps): ReactNode {
   const { description, status, details, maxLineCount } = props;
+  const { t } = useTranslation();
   return (
     <Column>
       <Row isTopAligned>
@@ -47,7 +43,7 @@ export function QuoteHeading(props: QuoteHeadingProps): ReactNode {
             {isolateText(description)}
           </Text>
         </Column>
-        <QuoteStatusBadge status={status} />
+        <Badge {...STATUS_BADGES[status]} label={t(`quotes.status.${status}`)} />
       </Row>
       <Hint text={details} />
     </Column>

@@ -1,4 +1,5 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 
 import { MAX_DESCRIPTION_LENGTH, MAX_OE_NUMBER_LENGTH } from '@/core/schemas/quotes';
@@ -23,6 +24,7 @@ export interface DraftEditor {
 /** Edits the route's draft, which is stored from its first change, and closes it once it is sent. */
 export function useDraftEditor(): DraftEditor {
   const params = useLocalSearchParams<QuoteFormParams>();
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const { store } = useRuntime();
   const { generateId } = useServices();
   const reportStorageFailure = useReportStorageFailure();
@@ -49,11 +51,13 @@ export function useDraftEditor(): DraftEditor {
   }, [isSent, isFocused]);
 
   function changeDraft(changes: Partial<QuoteDraft>): void {
+    // A keystroke while the form closes would store the sent draft again.
+    if (isSent) return;
     const changedDraft = { ...draft, failure: null, ...changes };
     setLastDraft(changedDraft);
     saveDraft(store, changedDraft).catch(reportStorageFailure);
     // A language switch reopens the route with its parameters.
-    if (!params.draftId) router.setParams({ draftId });
+    if (!params.draftId) navigation.setParams({ draftId });
   }
 
   return { draft, changeDraft };
