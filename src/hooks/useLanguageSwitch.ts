@@ -1,4 +1,5 @@
 import { useNavigationContainerRef } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
 import noop from 'lodash/noop';
 import { useEffect } from 'react';
 
@@ -48,6 +49,10 @@ export function useNavigationRestore(): void {
     const reloadState = readValue(store, RELOAD_STATE);
     if (!reloadState) return;
     store.removeKeys([RELOAD_STATE.key]).catch(noop);
-    navigationRef.reset({ routes: reloadState.routes });
+    // A reset would unmount the tabs, whose cleanup then writes the earlier stack back.
+    for (const [index, { name, params }] of reloadState.routes.entries()) {
+      const createAction = index === 0 ? StackActions.popTo : StackActions.push;
+      navigationRef.dispatch(createAction(name, params));
+    }
   }, [store, navigationRef]);
 }
