@@ -79,7 +79,6 @@ const quoteReplySchema = z
     distanceKm: z.number(),
   })
   .meta({ id: 'QuoteReply' });
-export type QuoteReply = z.infer<typeof quoteReplySchema>;
 
 /** `replies` are sorted by price. */
 export const quoteDetailSchema = quoteSchema.extend({ replies: z.array(quoteReplySchema) });

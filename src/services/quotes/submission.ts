@@ -14,7 +14,7 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 
 export const QUOTES_KEY = ['quotes'];
 
-export type QuoteFields = Omit<NewQuote, 'photoKeys'>;
+type QuoteFields = Omit<NewQuote, 'photoKeys'>;
 
 /** The steps of sending one draft, which `quoteSubmissionMachine` runs. */
 export interface QuoteSubmission {

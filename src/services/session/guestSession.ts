@@ -16,7 +16,7 @@ export const CREDENTIALS: StoredValue<Credentials | null> = {
   defaultValue: null,
 };
 
-export interface GuestSession {
+interface GuestSession {
   api: AxiosInstance;
   close(): void;
 }
