@@ -4,7 +4,7 @@ import type { DecodedVehicle } from '@/core/schemas/vehicles';
 import { getVinError, normalizeVin } from '@/core/vin';
 import { toApiError } from '@/services/api/apiError';
 
-export const DECODE_TIMEOUT_MS = 8000;
+const DECODE_TIMEOUT_MS = 8000;
 
 /** The fields of the manual form. They are empty until they are known. */
 export interface VehicleDetails {

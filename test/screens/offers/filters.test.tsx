@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillField, pressButton, pressControl } from '../support/gestures';
+import { launchApp } from '../support/launchApp';
+import { BRAKE_PADS_ROW, findButton, findHeading, typeQuery } from '../support/searchSteps';
+
+let app;
+
+beforeEach(async () => {
+  app = await launchApp();
+  await typeQuery('04465-33480');
+  await findButton(BRAKE_PADS_ROW);
+  await pressButton('Filters');
+});
+
+async function applyStoreFilter() {
+  await pressControl('checkbox', 'Najd Spares');
+  await pressButton('Apply');
+}
+
+it('a price in Arabic digits changes the lowest price and the offer count', async () => {
+  await fillField('Minimum price', '١٩٢٫٦');
+
+  await pressButton('Apply');
+
+  expect(await findButton(/3 offers, from SAR 199$/)).toBeOnTheScreen();
+});
+
+it('a minimum above the maximum is an error', async () => {
+  await fillField('Minimum price', '300');
+  await fillField('Maximum price', '100');
+
+  await pressButton('Apply');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('The minimum must not be above the maximum.');
+});
+
+it('a filter from Search applies on Part Detail', async () => {
+  await applyStoreFilter();
+
+  await pressButton(BRAKE_PADS_ROW);
+
+  expect(await findHeading('2 offers')).toBeOnTheScreen();
+});
+
+it('the chip counts the filters, also after a restart', async () => {
+  await pressControl('switch', 'In stock only');
+  await applyStoreFilter();
+
+  await app.restart();
+  await typeQuery('sun visor');
+
+  expect(await findButton('Filters · 2')).toBeOnTheScreen();
+});
+
+it('Reset removes every filter', async () => {
+  await applyStoreFilter();
+  await findButton(/2 offers/);
+
+  await pressButton('Filters · 1');
+  await pressButton('Reset');
+
+  expect(await findButton(/6 offers/)).toBeOnTheScreen();
+});
+
+it('filters that hide every result offer a reset instead of "No matches"', async () => {
+  await pressControl('checkbox', 'Used');
+  await pressButton('Apply');
+
+  await pressButton('Reset filters');
+
+  expect(await findButton(BRAKE_PADS_ROW)).toBeOnTheScreen();
+});

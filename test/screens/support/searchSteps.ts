@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillField } from './gestures';
+
+export const BRAKE_PADS_ROW = /^Front brake pad set, Toyota/;
+
+export function typeQuery(text) {
+  return fillField(screen.getByRole('searchbox').props.placeholder, text);
+}
+
+export function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+export function findHeading(name) {
+  return screen.findByRole('heading', { name });
+}
