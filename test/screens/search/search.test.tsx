@@ -49,7 +49,7 @@ describe('results', () => {
   it.each([
     ['the OE number that matched', 'OE', '9091510009', '90915-10009'],
     ['that a number matched in part', 'OE', '74320-066', 'Partial match'],
-    ['a corrected query', 'Name', 'sun visro', /^Showing results for “.sun visor.”$/],
+    ['a corrected query', 'Name', 'sun visro', /^Showing results for “.Sun visor.”$/],
     ['an omitted word', 'Name', 'sun visor purple', /Showing results without “.purple.”/],
     ['why a barcode is too short', 'Barcode', '2001', /8 to 14 digits. You have typed 4/],
     ['why a barcode has letters', 'Barcode', '2001234A', /digits only/],

@@ -1,6 +1,15 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The five-minute timers of the query cache must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval,
+  clearTimeout,
+  clearInterval,
+});
 
 // Responses from a real server arrive at any time, so their updates cannot be wrapped in act().
 beforeEach(() => {
