@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +12,11 @@ import { Skeleton } from '@/ui/components/Skeleton';
 import { CompareTable } from '@/ui/offers/CompareTable';
 import { MAX_COMPARED_COUNT } from '@/ui/offers/useOfferSelection';
 import { PartHeading } from '@/ui/parts/PartHeading';
+import { usePartParams } from '@/ui/parts/usePartParams';
 
 export default function CompareRoute(): ReactNode {
   const { t } = useTranslation();
-  const { id, ...offerParams } = useLocalSearchParams<{ id: string }>();
+  const { id, ...offerParams } = usePartParams();
   const resource = usePart(id);
   const part = resource.data;
   const offers = uniq(Object.values(offerParams))

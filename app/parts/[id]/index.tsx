@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,10 +10,11 @@ import { CompareButton } from '@/ui/offers/CompareButton';
 import { OfferList } from '@/ui/offers/OfferList';
 import { useOfferSelection } from '@/ui/offers/useOfferSelection';
 import { useVisibleOffers } from '@/ui/offers/useVisibleOffers';
+import { usePartParams } from '@/ui/parts/usePartParams';
 
 export default function PartRoute(): ReactNode {
   const { t } = useTranslation();
-  const { id, offerId } = useLocalSearchParams<{ id: string; offerId?: string }>();
+  const { id, offerId } = usePartParams();
   const resource = usePart(id);
   const part = resource.data;
   const visibleOffers = useVisibleOffers(part?.offers, offerId);

@@ -52,8 +52,8 @@ function toOffer(
   const storeBranch = branchesById.get(row.branchId);
   if (!storeBranch) throw new Error(`An offer refers to the unknown branchId ${row.branchId}`);
   return {
-    // Made of the offer's import key, so that a favourite finds it again after any import.
-    id: `${partId}:${encodeURIComponent(row.branchId)}:${row.condition}`,
+    // The import key, so that a favourite survives any import, in characters that a link keeps.
+    id: Buffer.from(`${partId}\n${row.branchId}\n${row.condition}`).toString('base64url'),
     partId,
     branchId: row.branchId,
     price: row.priceMinor === null ? null : toMajorUnits(row.priceMinor, row.currency),

@@ -59,6 +59,12 @@ describe('GET /parts/:id', () => {
     assert.equal(offers.find((offer) => offer.id === id).price, 300);
   });
 
+  it('gives an offer an id that needs no escaping in a link', async () => {
+    const { offers } = await getBattery(await createCatalogue([BATTERY], { offers: OFFERS }));
+
+    assert.match(offers[0].id, /^[\w-]+$/);
+  });
+
   it('falls back to the name in the other language', async () => {
     const { nameAr } = await getBattery(await createCatalogue([BATTERY]));
 
