@@ -13,13 +13,16 @@ export const favouriteSchema = z.object({
   offerId: z.string().nullable(),
   snapshotPrice: moneySchema.nullable(),
   savedAt: timestampSchema,
-  part: partSchema.pick({
-    nameAr: true,
-    nameEn: true,
-    oeNumbers: true,
-    imageUrls: true,
-    category: true,
-  }),
+  part: partSchema
+    .pick({
+      nameAr: true,
+      nameEn: true,
+      oeNumbers: true,
+      imageUrls: true,
+      category: true,
+      brand: true,
+    })
+    .partial({ brand: true }),
   offer: z.object({ store: namesSchema, branch: namesSchema }).nullable(),
 });
 export type Favourite = z.infer<typeof favouriteSchema>;

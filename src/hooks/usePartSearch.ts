@@ -2,12 +2,11 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
+import type { OfferFilters } from '@/core/offerFilters';
 import { searchPageSchema, type SearchPage } from '@/core/schemas/search';
 import type { SearchTerms } from '@/core/searchInput';
 import { CATALOGUE_CACHE } from '@/services/storage/responseCache';
 
-import { useApi } from './useApi';
-import { useFilters } from './useFilters';
 import { usePartScope } from './usePartScope';
 import { useCachedQueryOptions, useQueryResource, type Resource } from './useResource';
 
@@ -15,6 +14,12 @@ const searchPagesSchema = z.object({
   pages: z.array(searchPageSchema).min(1),
   pageParams: z.array(z.string().nullable()),
 });
+
+/** The data for null terms. It keeps a cleared search from being the placeholder of the next. */
+const EMPTY_PAGES: z.infer<typeof searchPagesSchema> = {
+  pages: [{ items: [], stores: [] }],
+  pageParams: [null],
+};
 
 /** `data` holds all the loaded pages as one. */
 export interface PartSearch extends Resource<SearchPage> {
@@ -36,12 +41,11 @@ function mergePages({ pages }: { pages: SearchPage[] }): SearchPage {
   };
 }
 
-/** Searches for the active vehicle, location and filters. Null `terms` searches nothing. */
-export function usePartSearch(terms: SearchTerms | null): PartSearch {
-  const api = useApi();
+/** Searches for the active vehicle and the location. Null `terms` searches nothing. */
+export function usePartSearch(terms: SearchTerms | null, filters: OfferFilters): PartSearch {
   const scope = usePartScope();
-  const { storeIds, conditions, ...filters } = useFilters();
-  const searchParams = { ...terms, ...filters, storeId: storeIds, condition: conditions };
+  const { storeIds, conditions, ...scalarFilters } = filters;
+  const searchParams = { ...terms, ...scalarFilters, storeId: storeIds, condition: conditions };
 
   const query = useInfiniteQuery({
     ...useCachedQueryOptions({
@@ -49,10 +53,9 @@ export function usePartSearch(terms: SearchTerms | null): PartSearch {
       schema: searchPagesSchema,
       cachePolicy: CATALOGUE_CACHE,
     }),
-    async queryFn({ pageParam, signal }) {
-      const params = { ...searchParams, ...scope.params, cursor: pageParam };
-      return (await api.get<SearchPage>('/parts', { params, signal })).data;
-    },
+    ...(terms === null && { initialData: EMPTY_PAGES }),
+    queryFn: ({ pageParam, signal }) =>
+      scope.fetchData<SearchPage>('/parts', signal, { ...searchParams, cursor: pageParam }),
     enabled: terms !== null,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
@@ -62,12 +65,20 @@ export function usePartSearch(terms: SearchTerms | null): PartSearch {
     select: mergePages,
   });
 
+  async function loadMore(): Promise<void> {
+    if (!query.hasNextPage) return;
+    // A new page dates all the pages as new, so a saved copy must be refreshed before it grows.
+    if (query.isRefetching || query.isRefetchError) {
+      const { isError } = await query.refetch({ cancelRefetch: false });
+      if (isError) return;
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
   return {
     ...useQueryResource(query, CATALOGUE_CACHE),
     isPrevious: query.isPlaceholderData,
-    hasLoadMoreFailed: query.isFetchNextPageError && !query.isFetchingNextPage,
-    loadMore() {
-      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-    },
+    hasLoadMoreFailed: query.isError && !query.isFetching,
+    loadMore,
   };
 }

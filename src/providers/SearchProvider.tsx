@@ -15,6 +15,7 @@ interface SearchController {
   input: SearchInput;
   /** Returns `input`. It never changes identity, so memoised rows can depend on it. */
   getInput(): SearchInput;
+  /** Typed text leaves the open category. */
   typeText(text: string): void;
   /** Applies the typed text and then `changes`, without the debounce. */
   changeInput(changes: Partial<SearchInput>): void;
@@ -42,7 +43,11 @@ export function SearchProvider({ children }: { children: ReactNode }): ReactNode
   const getInput = useCallback(() => inputRef.current, []);
 
   const applyText = useMemo(
-    () => debounce((text: string) => setInput((current) => ({ ...current, text })), DEBOUNCE_MS),
+    () =>
+      debounce(
+        (text: string) => setInput((current) => ({ ...current, text, category: null })),
+        DEBOUNCE_MS,
+      ),
     [],
   );
   useEffect(() => applyText.cancel, [applyText]);

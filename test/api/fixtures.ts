@@ -64,7 +64,7 @@ export function buildOfferRow({ stockAgeHours = 1, ...fields }) {
 }
 
 /** These branches lie near Abha, out of reach of the demo market's cities. */
-function buildBranchRow(index) {
+export function buildBranchRow(index) {
   return {
     store_id: 'long-name',
     store_name: 'The United Southern Highlands Genuine and Aftermarket Spare Parts Trading Company',

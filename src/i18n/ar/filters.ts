@@ -18,6 +18,7 @@ export const filters: ArabicTranslation<typeof source> = {
     ambiguous: 'هذا السعر يُقرأ بطريقتين. اكتبه بدون فاصل الآلاف.',
     inverted: 'يجب ألا يزيد أقل سعر على أعلى سعر.',
   },
+  checkPrice: 'صحّح السعر لتطبيق التصفية.',
   maxDistance: 'أقصى مسافة (كم)',
   anyDistance: 'الكل',
   inStock: 'المتوفر فقط',

@@ -12,6 +12,8 @@ export const offers: ArabicTranslation<typeof source> = {
   lowest: 'الأقل سعرًا',
   nearest: 'الأقرب',
   pinned: 'العرض الذي فتحته',
+  pinnedHidden: 'التصفية تخفي العرض الذي فتحته.',
+  pinnedUnlisted: 'العرض الذي فتحته لم يعد متاحًا. هذه هي العروض الحالية.',
   select: 'قارن عرض {{name}}',
   share: 'شارك عرض {{name}}',
   conditions: {

@@ -15,6 +15,7 @@ export const filters = {
     ambiguous: 'This price can be read two ways. Type it without a thousands separator.',
     inverted: 'The minimum must not be above the maximum.',
   },
+  checkPrice: 'Correct the price to apply the filters.',
   maxDistance: 'Maximum distance (km)',
   anyDistance: 'Any',
   inStock: 'In stock only',

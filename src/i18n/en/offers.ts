@@ -6,6 +6,8 @@ export const offers = {
   lowest: 'Lowest',
   nearest: 'Nearest',
   pinned: 'The offer that you opened',
+  pinnedHidden: 'Your filters hide the offer that you opened.',
+  pinnedUnlisted: 'The offer that you opened is no longer listed. These are the current offers.',
   select: 'Compare the offer from {{name}}',
   share: 'Share the offer from {{name}}',
   conditions: {

@@ -23,6 +23,7 @@ export const search = {
   clearRecent: 'Clear recent searches',
   showAll: 'Show all {{total}}',
   browse: 'Browse by category',
+  category: 'Category: {{category}}',
   leaveCategory: 'Leave the category {{category}}',
   partCount_one: '{{count}} part',
   partCount_other: '{{count}} parts',
@@ -39,7 +40,8 @@ export const search = {
     sku: 'No store lists this code yet. Send a photo, and nearby stores will reply with a price.',
     barcode:
       'No store lists this barcode yet. Send a photo, and nearby stores will reply with a price.',
-    category:
+    category: 'Nothing in this category is listed yet. Search by name, or ask nearby stores.',
+    vehicleCategory:
       'Nothing in this category is listed for your car yet. Search by name, or ask nearby stores.',
   },
   otherMode: {

@@ -40,7 +40,8 @@ export function FavouriteRow({ favourite }: { favourite: Favourite }): ReactNode
   const currentPart = error?.code === 'not_found' ? null : data;
   const status = currentPart === undefined ? null : getFavouriteStatus(favourite, currentPart);
 
-  const { part, offer, snapshotPrice } = favourite;
+  const { offer, snapshotPrice } = favourite;
+  const part = currentPart ?? favourite.part;
   const name = getName(part);
   const details = offer
     ? [getName(offer.store), getName(offer.branch)]

@@ -34,6 +34,7 @@ export function CompareTable({ offers }: { offers: Offer[] }): ReactNode {
   const tableWidth = Math.max(contentWidth, offers.length * MIN_COLUMN_WIDTH * fontScale);
   const cheapestOffers = listCheapest(offers);
   const nearestOffers = listNearest(offers);
+  const hasDistances = offers.some((offer) => offer.distanceKm !== null);
 
   function renderRow(renderCell: (offer: Offer) => ReactNode, isHeader = false): ReactNode {
     return (
@@ -89,16 +90,17 @@ export function CompareTable({ offers }: { offers: Offer[] }): ReactNode {
               value={quantity > 0 ? String(quantity) : t('offers.outOfStock')}
             />
           ))}
-          {renderRow((offer) => (
-            <LabelledValue
-              label={t('offers.fields.distance')}
-              value={formatDistance(offer.distanceKm)}
-            >
-              {nearestOffers.includes(offer) && (
-                <Badge tone="success" label={t('offers.nearest')} />
-              )}
-            </LabelledValue>
-          ))}
+          {hasDistances &&
+            renderRow((offer) => (
+              <LabelledValue
+                label={t('offers.fields.distance')}
+                value={formatDistance(offer.distanceKm)}
+              >
+                {nearestOffers.includes(offer) && (
+                  <Badge tone="success" label={t('offers.nearest')} />
+                )}
+              </LabelledValue>
+            ))}
           {renderRow(renderStockTime)}
           {renderRow(({ branch }) => (
             <LabelledValue label={t('offers.fields.branch')} value={getName(branch)} />

@@ -3,26 +3,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countActiveFilters } from '@/core/offerFilters';
-import { getReferenceCurrency } from '@/core/offerPrices';
-import type { Offer } from '@/core/schemas/parts';
-import type { Store } from '@/core/schemas/stores';
 import { useFilters } from '@/hooks/useFilters';
 
-import { FilterSheet } from './FilterSheet';
 import { Chip } from '../components/Chip';
 
 interface FilterChipProps {
-  /** The choices of the shop filter. */
-  stores: Store[];
-  /** The offers on screen, which decide the currency of the price filter. */
-  offers: Offer[];
+  renderSheet: (onClose: () => void) => ReactNode;
 }
 
-export function FilterChip({ stores, offers }: FilterChipProps): ReactNode {
+export function FilterChip({ renderSheet }: FilterChipProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const filters = useFilters();
-  const total = countActiveFilters(filters);
+  const total = countActiveFilters(useFilters());
 
   return (
     <>
@@ -32,13 +24,7 @@ export function FilterChip({ stores, offers }: FilterChipProps): ReactNode {
         isSelected={total > 0}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <FilterSheet
-          stores={stores}
-          currency={filters.currency ?? getReferenceCurrency(offers) ?? undefined}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && renderSheet(() => setIsOpen(false))}
     </>
   );
 }

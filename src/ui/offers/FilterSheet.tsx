@@ -1,8 +1,12 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OfferFilters } from '@/core/offerFilters';
+import { getReferenceCurrency } from '@/core/offerPrices';
 import { parsePriceRange, type PriceTexts } from '@/core/priceRange';
+import type { Offer } from '@/core/schemas/parts';
 import type { Store } from '@/core/schemas/stores';
 import { useFilters, useSetFilters } from '@/hooks/useFilters';
 
@@ -10,30 +14,32 @@ import { FilterChoices, type ChoiceFilters } from './FilterChoices';
 import { PriceRangeFields } from './PriceRangeFields';
 import { Button } from '../components/Button';
 import { Row } from '../components/Flex';
+import { Hint } from '../components/Hint';
 import { ModalSheet } from '../components/ModalSheet';
 
 interface FilterSheetProps {
+  /** The choices of the shop filter. */
   stores: Store[];
-  currency: string | undefined;
+  /** The offers before filters, which decide the currency of a new price range. */
+  offers: Offer[];
   onClose: () => void;
 }
 
-export function FilterSheet({ stores, currency, onClose }: FilterSheetProps): ReactNode {
+export function FilterSheet({ stores, offers, onClose }: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { minPrice, maxPrice, maxDistanceKm, inStock, conditions, storeIds } = useFilters();
+  const { minPrice, maxPrice, currency: savedCurrency, ...savedChoices } = useFilters();
   const setFilters = useSetFilters();
-  const [choices, setChoices] = useState<ChoiceFilters>({
-    maxDistanceKm,
-    inStock,
-    conditions,
-    storeIds,
-  });
+  const [choices, setChoices] = useState<ChoiceFilters>(savedChoices);
   const [priceTexts, setPriceTexts] = useState<PriceTexts>({
     minPrice: String(minPrice ?? ''),
     maxPrice: String(maxPrice ?? ''),
   });
   const [isSubmitted, setIsSubmitted] = useState(false);
+  // A saved range keeps its currency in another country, until the user chooses the local one.
+  const currencies = uniq(compact([savedCurrency, getReferenceCurrency(offers)]));
+  const [currency = currencies[0], setCurrency] = useState<string>();
   const priceResult = parsePriceRange(priceTexts, currency);
+  const priceError = isSubmitted && 'error' in priceResult ? priceResult.error : undefined;
 
   function saveFilters(filters: OfferFilters): void {
     setFilters(filters);
@@ -50,22 +56,27 @@ export function FilterSheet({ stores, currency, onClose }: FilterSheetProps): Re
       title={t('filters.title')}
       onClose={onClose}
       footer={
-        <Row isWrapping>
-          <Button
-            variant="secondary"
-            label={t('filters.reset')}
-            onPress={() => saveFilters({})}
-            isFlexible
-          />
-          <Button label={t('filters.apply')} onPress={applyFilters} isFlexible />
-        </Row>
+        <>
+          {priceError && <Hint text={t('filters.checkPrice')} isCentered />}
+          <Row isWrapping>
+            <Button
+              variant="secondary"
+              label={t('filters.reset')}
+              onPress={() => saveFilters({})}
+              isFlexible
+            />
+            <Button label={t('filters.apply')} onPress={applyFilters} isFlexible />
+          </Row>
+        </>
       }
     >
       <PriceRangeFields
         texts={priceTexts}
         currency={currency}
-        error={isSubmitted && 'error' in priceResult ? priceResult.error : undefined}
+        currencies={currencies}
+        error={priceError}
         onChange={setPriceTexts}
+        onSelectCurrency={setCurrency}
       />
       <FilterChoices
         choices={choices}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getPrice } from '@/core/offerPrices';
 import type { Offer } from '@/core/schemas/parts';
+import { useBranchCityName } from '@/hooks/useCities';
 import { joinDetails } from '@/i18n/text';
 import { useFormatter } from '@/providers/LanguageProvider';
 
@@ -20,6 +21,7 @@ interface OfferHeadingProps {
 export function OfferHeading({ offer, isLowest }: OfferHeadingProps): ReactNode {
   const { t } = useTranslation();
   const { getName, formatDistance } = useFormatter();
+  const cityName = useBranchCityName(offer.distanceKm === null ? offer.branch.city : null);
   return (
     <Column>
       <Row isTopAligned>
@@ -32,7 +34,7 @@ export function OfferHeading({ offer, isLowest }: OfferHeadingProps): ReactNode 
         <Text variant="caption" color="textMuted">
           {joinDetails([
             getName(offer.branch),
-            offer.distanceKm === null ? offer.branch.city : formatDistance(offer.distanceKm),
+            cityName ?? formatDistance(offer.distanceKm),
             t(`offers.conditions.${offer.condition}`),
           ])}
         </Text>

@@ -26,6 +26,7 @@ export function OfferList(props: OfferListProps): ReactNode {
   const nowMs = useCurrentTime();
   const savedOfferIds = useFavourites().map((favourite) => favourite.offerId);
   const cheapestOffers = useMemo(() => listCheapest(offers), [offers]);
+  const isPinMissing = offers.length > 0 && offers[0]?.id !== pinnedOfferId;
 
   return (
     <FlatList
@@ -37,6 +38,7 @@ export function OfferList(props: OfferListProps): ReactNode {
         <OfferListHeader
           part={part}
           visibleCount={offers.length}
+          missingOfferId={isPinMissing ? pinnedOfferId : undefined}
           order={order}
           onSelectOrder={setOrder}
         />

@@ -16,12 +16,16 @@ import { CompatibilityNotice } from '../parts/CompatibilityNotice';
 import { PartSummary } from '../parts/PartSummary';
 import { SPACING } from '../tokens';
 import { FilterChip } from './FilterChip';
+import { FilterSheet } from './FilterSheet';
+import { MissingOfferNotice } from './MissingOfferNotice';
 import { SortChip } from './SortChip';
 import type { OfferOrder } from './useVisibleOffers';
 
 interface OfferListHeaderProps {
   part: Part;
   visibleCount: number;
+  /** The pinned offer, when the list shows other offers but not that one. */
+  missingOfferId: string | undefined;
   order: OfferOrder;
   onSelectOrder: (order: OfferOrder) => void;
 }
@@ -30,7 +34,7 @@ interface OfferListHeaderProps {
 export const OfferListHeader = memo(function OfferListHeader(
   props: OfferListHeaderProps,
 ): ReactNode {
-  const { part, visibleCount, order, onSelectOrder } = props;
+  const { part, visibleCount, missingOfferId, order, onSelectOrder } = props;
   const { t } = useTranslation();
   const hasLocation = useLocation() !== null;
   const stores = uniqBy(part.offers, (offer) => offer.store.id).map((offer) => offer.store);
@@ -48,7 +52,11 @@ export const OfferListHeader = memo(function OfferListHeader(
             </Text>
             <Row isWrapping style={styles.chips}>
               <SortChip selectedOrder={order} onSelect={onSelectOrder} />
-              <FilterChip stores={stores} offers={part.offers} />
+              <FilterChip
+                renderSheet={(onClose) => (
+                  <FilterSheet stores={stores} offers={part.offers} onClose={onClose} />
+                )}
+              />
             </Row>
           </Row>
           <CityCentreHint />
@@ -62,6 +70,7 @@ export const OfferListHeader = memo(function OfferListHeader(
           )}
         </>
       )}
+      {missingOfferId !== undefined && <MissingOfferNotice part={part} offerId={missingOfferId} />}
     </Column>
   );
 });

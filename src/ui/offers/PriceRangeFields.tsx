@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PriceRangeError, PriceTexts } from '@/core/priceRange';
 import { useFormatter } from '@/providers/LanguageProvider';
 
+import { Chip } from '../components/Chip';
 import { FieldError } from '../components/FieldError';
 import { Column, Row } from '../components/Flex';
 import { FramedInput } from '../components/FramedInput';
@@ -15,12 +16,15 @@ const MAX_TEXT_LENGTH = 14;
 interface PriceRangeFieldsProps {
   texts: PriceTexts;
   currency: string | undefined;
+  /** The choices for `currency`. */
+  currencies: string[];
   error: PriceRangeError | undefined;
   onChange: (texts: PriceTexts) => void;
+  onSelectCurrency: (currency: string) => void;
 }
 
 export function PriceRangeFields(props: PriceRangeFieldsProps): ReactNode {
-  const { texts, currency, error, onChange } = props;
+  const { texts, currency, currencies, error, onChange, onSelectCurrency } = props;
   const { t } = useTranslation();
   const { getCurrencySymbol } = useFormatter();
   const title = currency
@@ -46,7 +50,21 @@ export function PriceRangeFields(props: PriceRangeFieldsProps): ReactNode {
 
   return (
     <Column gap="sm">
-      <SectionTitle title={title} />
+      <SectionTitle title={title}>
+        {currencies.length > 1 && (
+          <Row>
+            {currencies.map((code) => (
+              <Chip
+                key={code}
+                role="checkbox"
+                label={getCurrencySymbol(code)}
+                isSelected={code === currency}
+                onPress={() => onSelectCurrency(code)}
+              />
+            ))}
+          </Row>
+        )}
+      </SectionTitle>
       <Row>
         {renderField('minPrice')}
         <Text aria-hidden>–</Text>

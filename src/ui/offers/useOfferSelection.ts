@@ -30,5 +30,7 @@ export function useOfferSelection(offers: Offer[]): OfferSelection {
     [offerIds],
   );
 
-  return { ...state, selectedIds: intersection(offerIds, state.selectedIds), toggleSelection };
+  const visibleIds = intersection(offerIds, state.selectedIds);
+  const isLimitExceeded = state.isLimitExceeded && visibleIds.length === MAX_COMPARED_COUNT;
+  return { selectedIds: visibleIds, isLimitExceeded, toggleSelection };
 }

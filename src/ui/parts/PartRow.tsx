@@ -75,12 +75,10 @@ export function PartRow(props: PartRowProps): ReactNode {
             <Badge key={badge.label} {...badge} />
           ))}
         </Row>
-        <Row>
-          <Column isFlexible style={styles.details}>
-            <Text variant="caption" color="textMuted">
-              {joinDetails(details)}
-            </Text>
-          </Column>
+        <Row gap="xs" isWrapping style={styles.footer}>
+          <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.details}>
+            {joinDetails(details)}
+          </Text>
           <Price money={price} prefix={pricePrefix} />
         </Row>
       </Column>
@@ -92,5 +90,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
   content: { justifyContent: 'space-between' },
   tags: { rowGap: SPACING.xs },
-  details: { minWidth: '35%' },
+  footer: { justifyContent: 'flex-end', rowGap: 0 },
+  details: { flexGrow: 1 },
 });

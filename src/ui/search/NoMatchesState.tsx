@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SearchMode } from '@/core/schemas/search';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useActiveVehicle } from '@/hooks/useVehicles';
 import { isolateLtr } from '@/i18n/text';
 import { useSearchController } from '@/providers/SearchProvider';
 
@@ -19,6 +20,7 @@ export function NoMatchesState({ suggestedMode }: { suggestedMode?: SearchMode }
   const { input, changeInput } = useSearchController();
   const text = input.text.trim();
   const mode = text === '' ? 'category' : input.mode;
+  const subject = useActiveVehicle() && mode === 'category' ? 'vehicleCategory' : mode;
   useAnnouncement(t('search.noMatches.title'));
 
   function requestQuote(): void {
@@ -34,7 +36,7 @@ export function NoMatchesState({ suggestedMode }: { suggestedMode?: SearchMode }
       message={
         suggestedMode
           ? t(`search.otherMode.${suggestedMode}.message`)
-          : t(`search.noMatches.${mode}`)
+          : t(`search.noMatches.${subject}`)
       }
     >
       {suggestedMode && (

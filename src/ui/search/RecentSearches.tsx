@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { getHistoryKey, type HistoryEntry } from '@/core/searchHistory';
 import { useRecordSearch, useSearchHistory } from '@/hooks/useSearchHistory';
@@ -33,6 +33,7 @@ function RecentSearchRow({ entry }: { entry: HistoryEntry }): ReactNode {
       aria-label={joinSpokenParts([text, modeName])}
       style={styles.row}
       onPress={() => {
+        Keyboard.dismiss();
         changeInput({ text, mode });
         recordSearch({ text, mode });
       }}

@@ -21,6 +21,7 @@ import { Text } from '../components/Text';
 import { LocationChip } from '../location/LocationChip';
 import { FilterChip } from '../offers/FilterChip';
 import { SPACING } from '../tokens';
+import { SearchFilterSheet } from './SearchFilterSheet';
 
 function BarcodeMessage({ text }: { text: string }): ReactNode {
   const { t } = useTranslation();
@@ -89,22 +90,23 @@ export function SearchControls({ terms, search }: SearchControlsProps): ReactNod
         onChange={(mode) => changeInput({ mode })}
       />
       <Row isWrapping>
+        <LocationChip />
+        {terms && (
+          <FilterChip
+            renderSheet={(onClose) => (
+              <SearchFilterSheet terms={terms} page={page} onClose={onClose} />
+            )}
+          />
+        )}
         {categoryName ? (
           <Chip
             icon={X}
-            label={categoryName}
+            label={t('search.category', { category: categoryName })}
             spokenLabel={t('search.leaveCategory', { category: categoryName })}
             onPress={() => changeInput({ category: null })}
             isSelected
           />
         ) : null}
-        <LocationChip />
-        {terms && (
-          <FilterChip
-            stores={page?.stores ?? []}
-            offers={page?.items.flatMap((result) => result.offers) ?? []}
-          />
-        )}
         {hasResults && <ResultCount page={page} />}
       </Row>
       {hasResults && <QueryNotices page={page} />}

@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
+import { buildOfferRow, buildPartRow } from '../../api/fixtures';
 import { fillField, pressButton, pressControl } from '../support/gestures';
 import { launchApp } from '../support/launchApp';
 import { BRAKE_PADS_ROW, findButton, findHeading, typeQuery } from '../support/searchSteps';
@@ -70,4 +73,31 @@ it('filters that hide every result offer a reset instead of "No matches"', async
   await pressButton('Reset filters');
 
   expect(await findButton(BRAKE_PADS_ROW)).toBeOnTheScreen();
+});
+
+it('the sheet lists the stores of results that the filters hide', async () => {
+  await pressControl('checkbox', 'Used');
+  await pressButton('Apply');
+  await findButton('Reset filters');
+
+  await pressButton('Filters · 1');
+
+  expect(await screen.findByRole('checkbox', { name: 'Najd Spares' })).toBeOnTheScreen();
+});
+
+it('a price range can be moved to the currency of other results', async () => {
+  const sku = randomUUID();
+  await app.api.importRows('parts', [buildPartRow({ sku, name_en: 'Roof rack' })]);
+  await app.api.importRows('offers', [buildOfferRow({ sku, currency: 'AED' })]);
+  await fillField('Maximum price', '200');
+  await pressButton('Apply');
+  await pressControl('radio', 'SKU');
+  await typeQuery(sku);
+  await findButton('Reset filters');
+
+  await pressButton('Filters · 1');
+  await pressControl('checkbox', 'AED');
+  await pressButton('Apply');
+
+  expect(await findButton(/^Roof rack.*AED 100$/)).toBeOnTheScreen();
 });

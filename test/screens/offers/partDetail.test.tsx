@@ -1,20 +1,29 @@
+import { randomUUID } from 'node:crypto';
+
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import {
   BRAKE_PADS_ID,
+  buildBranchRow,
+  buildOfferRow,
+  buildPartRow,
   CAMRY,
   PART_WITH_500_OFFERS_ID,
   PART_WITHOUT_OFFERS_ID,
   RIYADH,
 } from '../../api/fixtures';
 import { pressButton, pressControl } from '../support/gestures';
-import { launchApp } from '../support/launchApp';
+import { installApp, launchApp } from '../support/launchApp';
 import { openAllOffers } from '../support/offerSteps';
 import { findButton, findHeading } from '../support/searchSteps';
 
 function listBranchNames() {
   return screen.getAllByRole('checkbox').map((box) => box.props.accessibilityLabel.split(', ')[1]);
+}
+
+function getSharedUrl({ services }) {
+  return services.share.shareMessage.mock.lastCall[0].split('\n').at(-1).replace('samoola:/', '');
 }
 
 describe('the part', () => {
@@ -69,6 +78,12 @@ describe('the offers', () => {
     await openAllOffers();
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it("name their branch's city in the current language without a location", async () => {
+    await launchApp({ language: 'ar', url: `/parts/${BRAKE_PADS_ID}` });
+
+    expect(await screen.findByText(/الملز.*الرياض/)).toBeOnTheScreen();
   });
 
   it('sort by price, with a missing price last', async () => {
@@ -128,8 +143,8 @@ describe('the offers', () => {
 });
 
 describe('Compare', () => {
-  async function selectOffers(count) {
-    await openAllOffers({ city: RIYADH });
+  async function selectOffers(count, city = RIYADH) {
+    await openAllOffers({ city });
     for (const checkbox of screen.getAllByRole('checkbox').slice(0, count)) {
       await fireEventAsync.press(checkbox);
     }
@@ -139,6 +154,15 @@ describe('Compare', () => {
     await selectOffers(1);
 
     expect(await findButton('Compare')).toBeDisabled();
+  });
+
+  it('has no distance row without a location', async () => {
+    await selectOffers(2, null);
+
+    await pressButton('Compare 2 offers');
+
+    await screen.findAllByText('Quantity');
+    expect(screen.queryAllByText('Distance')).toEqual([]);
   });
 
   it('explains the limit at a fifth tick', async () => {
@@ -188,12 +212,40 @@ describe('links', () => {
     const app = await openAllOffers();
     await pressButton('Share the offer from Al Masar Auto Parts, Al Olaya');
 
-    await app.restart(
-      app.services.share.shareMessage.mock.lastCall[0].split('\n').at(-1).replace('samoola:/', ''),
-    );
+    await app.restart(getSharedUrl(app));
 
     await findHeading('6 offers');
     expect(listBranchNames()[0]).toBe('Al Olaya');
+  });
+
+  it('opens a shared offer whose part and branch ids have URL syntax in them', async () => {
+    const app = await installApp();
+    const id = `رف 50%25, a/b+c&d?#${randomUUID()}`;
+    await app.api.importRows('stores', [{ ...buildBranchRow(0), branch_id: id }]);
+    await app.api.importRows('parts', [buildPartRow({ sku: id, name_en: 'Roof rack' })]);
+    await app.api.importRows('offers', [buildOfferRow({ sku: id, branch_id: id })]);
+    await app.start(`/parts/${encodeURIComponent(id)}`);
+    await pressButton(/^Share the offer/);
+
+    await app.restart(getSharedUrl(app));
+
+    expect(await screen.findByText('The offer that you opened')).toBeOnTheScreen();
+  });
+
+  it('says that the filters hide a linked offer', async () => {
+    const app = await openAllOffers();
+    await pressButton('Share the offer from Al Masar Auto Parts, Al Olaya');
+    app.storageRows.set('device.filters', JSON.stringify({ storeIds: ['najd'] }));
+
+    await app.restart(getSharedUrl(app));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/filters hide the offer/);
+  });
+
+  it('says that a linked offer is no longer listed', async () => {
+    await launchApp({ url: `/parts/${BRAKE_PADS_ID}?offerId=withdrawn` });
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/no longer listed/);
   });
 
   it('has Search beneath a linked part', async () => {

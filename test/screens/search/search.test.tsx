@@ -1,4 +1,5 @@
-import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { LIGHT_COLORS } from '@/ui/tokens';
 
@@ -86,7 +87,60 @@ describe('results', () => {
   });
 });
 
+describe('leaving a category', () => {
+  async function openBrakes() {
+    const app = await launchApp();
+    await pressButton('Brakes');
+    await screen.findByText(/20\+. parts/);
+    return app;
+  }
+
+  it("Android's back button returns to the tiles", async () => {
+    const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    await openBrakes();
+
+    await act(async () => listenerSpy.mock.lastCall[1]());
+
+    expect(await findHeading('Browse by category')).toBeOnTheScreen();
+  });
+
+  it('a query that is typed and cleared returns to the tiles', async () => {
+    await openBrakes();
+
+    await typeQuery('visor');
+    await pressButton('Clear text');
+
+    expect(await findHeading('Browse by category')).toBeOnTheScreen();
+  });
+
+  it('its parts do not return while the next search loads', async () => {
+    const { api } = await openBrakes();
+    await pressButton('Leave the category Brakes');
+    await api.addFault('slow', 'GET /parts');
+
+    await typeQuery('visor');
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+});
+
 describe('requests', () => {
+  it('refreshes a saved first page before it adds the second', async () => {
+    const app = await searchInMode('Name', 'brake');
+    await screen.findByText(/20\+. parts/);
+    await app.api.addFault('error', 'GET /parts');
+    await app.restart();
+    await typeQuery('brake');
+    await screen.findByText('We could not load more parts.');
+    await app.api.clearFaults();
+
+    await pressButton('Retry');
+
+    await screen.findByText(/40\+. parts/);
+    const requests = (await app.api.listRequests('GET /parts')).slice(2);
+    expect(requests.map(({ query }) => query.includes('cursor'))).toEqual([false, true]);
+  });
+
   it('sends the normalised query', async () => {
     const { api } = await searchInMode('Name', ' طُرمبة  أمامي ');
     await waitForSearchCount(api, 1);
