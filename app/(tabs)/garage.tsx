@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,9 +17,10 @@ export default function GarageRoute(): ReactNode {
   const resource = useVehicles();
   const vehicles = resource.data?.items;
   const hasVehicles = vehicles !== undefined && vehicles.length > 0;
+  const addButton = <AddVehicleButton onPress={() => router.navigate('/vehicles/new')} />;
 
   return (
-    <ScreenBody footer={hasVehicles && <AddVehicleButton />}>
+    <ScreenBody footer={hasVehicles && addButton}>
       <ScrollContent onRefresh={resource.refetch}>
         {hasVehicles && <VehicleList vehicles={vehicles} />}
         {vehicles?.length === 0 && (
@@ -27,7 +29,7 @@ export default function GarageRoute(): ReactNode {
             title={t('garage.empty.title')}
             message={t('garage.empty.message')}
           >
-            <AddVehicleButton />
+            {addButton}
           </EmptyState>
         )}
         {!vehicles && (

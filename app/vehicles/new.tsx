@@ -1,5 +1,6 @@
+import { useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -25,14 +26,20 @@ export default function NewVehicleRoute(): ReactNode {
   const { step, vin, decodedVehicle, details, manualReason, newVehicle, send } = useVinDecoding();
   const [nickname, setNickname] = useState('');
   const creation = useCreateVehicle();
-  const activeVehicle = useActiveVehicle();
+  const savedVehicleId = creation.savedVehicle?.id;
+  const { origin } = useLocalSearchParams<{ origin?: 'chip' }>();
+  const shouldActivate = useActiveVehicle() === null || origin === 'chip';
   const setActiveVehicleId = useSetActiveVehicleId();
   const vinMessage = useVinMessage(vin, {
     isSubmitted: step === 'invalid',
-    vehicleId: creation.data?.id,
+    vehicleId: savedVehicleId,
   });
   const hasResult = step === 'decoded' || step === 'manual';
-  useVehicleFormExit({ hasEdits: vin !== '', isSaved: creation.isSuccess });
+  useVehicleFormExit({ hasEdits: vin !== '', isSaved: savedVehicleId !== undefined });
+
+  useEffect(() => {
+    if (savedVehicleId && shouldActivate) setActiveVehicleId(savedVehicleId);
+  }, [savedVehicleId, shouldActivate, setActiveVehicleId]);
 
   function submitVin(): void {
     if (vinMessage) return;
@@ -41,11 +48,7 @@ export default function NewVehicleRoute(): ReactNode {
   }
 
   function saveVehicle(): void {
-    if (!newVehicle) return;
-    creation.mutate(
-      { ...newVehicle, nickname },
-      { onSuccess: (vehicle) => setActiveVehicleId((activeVehicle ?? vehicle).id) },
-    );
+    if (newVehicle && !savedVehicleId) creation.mutate({ ...newVehicle, nickname });
   }
 
   return (

@@ -7,7 +7,7 @@ import type { ApiError } from '@/services/api/apiError';
 import { replaceItem, updateCachedList } from '@/services/api/listUpdates';
 
 import { useApi } from './useApi';
-import { VEHICLES_KEY } from './useVehicles';
+import { useVehicles, VEHICLES_KEY } from './useVehicles';
 
 type VehicleMutation<Variables> = UseMutationResult<Vehicle, ApiError, Variables>;
 
@@ -25,12 +25,19 @@ function useVehicleMutation<Variables>(
   });
 }
 
-export function useCreateVehicle(): VehicleMutation<NewVehicle> {
+/** `savedVehicle` is also set when the response was lost and the list then has the vehicle. */
+export function useCreateVehicle(): VehicleMutation<NewVehicle> & { savedVehicle?: Vehicle } {
   const api = useApi();
-  return useVehicleMutation(
-    async (newVehicle) => (await api.post<Vehicle>('/vehicles', newVehicle)).data,
+  const listedVehicles = useVehicles().data?.items;
+  const mutation = useVehicleMutation(
+    async (newVehicle: NewVehicle) => (await api.post<Vehicle>('/vehicles', newVehicle)).data,
     (vehicles, vehicle) => unionBy(vehicles, [vehicle], 'id'),
   );
+  const savedVehicle =
+    mutation.error?.code === 'unreachable'
+      ? listedVehicles?.find((vehicle) => vehicle.vin === mutation.variables?.vin)
+      : mutation.data;
+  return { ...mutation, savedVehicle };
 }
 
 export function useUpdateVehicle(vehicleId: string): VehicleMutation<VehicleChanges> {

@@ -22,6 +22,7 @@ export const garage: ArabicTranslation<typeof source> = {
     caption: 'قطع غيار لسيارتك',
     addCaption: 'اعرف القطع المتوافقة',
     pickerTitle: 'اختر سيارة',
+    anyVehicleCaption: 'قطع غيار',
     anyVehicle: 'بدون تحديد سيارة',
     anyVehicleHint: 'لن نتحقق من توافق القطع',
   },

@@ -19,6 +19,7 @@ export const garage = {
     caption: 'Parts for',
     addCaption: 'See which parts fit',
     pickerTitle: 'Choose a car',
+    anyVehicleCaption: 'Parts for',
     anyVehicle: 'Any car',
     anyVehicleHint: 'Parts are not checked against a car',
   },

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,7 @@ import { Button } from '../components/Button';
 import { Column } from '../components/Flex';
 import { Hint } from '../components/Hint';
 
-export function AddVehicleButton({ onOpen }: { onOpen?: () => void }): ReactNode {
+export function AddVehicleButton({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isFull = (useVehicles().data?.items.length ?? 0) >= MAX_VEHICLE_COUNT;
@@ -25,15 +24,7 @@ export function AddVehicleButton({ onOpen }: { onOpen?: () => void }): ReactNode
           isCentered
         />
       )}
-      <Button
-        icon={Plus}
-        label={t('garage.add')}
-        isDisabled={isDisabled}
-        onPress={() => {
-          onOpen?.();
-          router.navigate('/vehicles/new');
-        }}
-      />
+      <Button icon={Plus} label={t('garage.add')} isDisabled={isDisabled} onPress={onPress} />
     </Column>
   );
 }

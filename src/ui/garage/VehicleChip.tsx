@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Vehicle } from '@/core/schemas/vehicles';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -19,6 +19,9 @@ import { createThemedStyles } from '../theme';
 import { OPACITIES, RADII, SPACING } from '../tokens';
 import { VehiclePicker } from './VehiclePicker';
 
+const MAX_PICTURE_WIDTH = 84;
+const PICTURE_WINDOW_FRACTION = 0.215;
+
 interface VehicleChipProps {
   vehicle: Vehicle | null;
   onSelect: (vehicleId: string | null) => void;
@@ -29,22 +32,30 @@ export function VehicleChip({ vehicle, onSelect }: VehicleChipProps): ReactNode 
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatVehicle } = useFormatter();
+  const windowWidth = useWindowDimensions().width;
+  const pictureWidth = Math.min(MAX_PICTURE_WIDTH, windowWidth * PICTURE_WINDOW_FRACTION);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isOnline = useIsOnline();
   const isAddPrompt = useVehicles().data?.items.length === 0 && isOnline;
-  const caption = t(isAddPrompt ? 'garage.chip.addCaption' : 'garage.chip.caption');
+  const emptyCaption = t(isAddPrompt ? 'garage.chip.addCaption' : 'garage.chip.anyVehicleCaption');
   const emptyTitle = t(isAddPrompt ? 'garage.empty.title' : 'garage.chip.anyVehicle');
+  const caption = vehicle ? t('garage.chip.caption') : emptyCaption;
   const title = vehicle ? formatVehicle(vehicle) : emptyTitle;
+
+  function openVehicleForm(): void {
+    setIsPickerOpen(false);
+    router.navigate({ pathname: '/vehicles/new', params: { origin: 'chip' } });
+  }
 
   return (
     <>
       <Touchable
         aria-label={`${caption} ${title}`}
-        onPress={() => (isAddPrompt ? router.navigate('/vehicles/new') : setIsPickerOpen(true))}
+        onPress={() => (isAddPrompt ? openVehicleForm() : setIsPickerOpen(true))}
         style={styles.chip}
       >
         <View style={!vehicle && styles.faded}>
-          <VehicleIllustration bodyType={vehicle?.bodyType ?? null} width={84} />
+          <VehicleIllustration bodyType={vehicle?.bodyType ?? null} width={pictureWidth} />
         </View>
         <Column isFlexible>
           <Text variant="caption" color="onInverseMuted">
@@ -60,6 +71,7 @@ export function VehicleChip({ vehicle, onSelect }: VehicleChipProps): ReactNode 
         <VehiclePicker
           selectedId={vehicle?.id ?? null}
           onSelect={onSelect}
+          onAdd={openVehicleForm}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

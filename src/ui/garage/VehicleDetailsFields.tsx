@@ -89,7 +89,8 @@ export function VehicleDetailsFields(props: VehicleDetailsFieldsProps): ReactNod
   }
 
   function selectMake(make: string): void {
-    if (make !== (listedMake?.nameEn ?? details.make)) onChange({ ...details, make, model: '' });
+    if (make === (listedMake?.nameEn ?? details.make)) return;
+    onChange({ ...details, make, model: details.make ? '' : details.model });
   }
 
   function selectModel(model: string): void {

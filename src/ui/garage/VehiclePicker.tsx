@@ -15,10 +15,12 @@ import { VehicleIllustration } from '../illustrations/VehicleIllustration';
 interface VehiclePickerProps {
   selectedId: string | null;
   onSelect: (vehicleId: string | null) => void;
+  onAdd: () => void;
   onClose: () => void;
 }
 
-export function VehiclePicker({ selectedId, onSelect, onClose }: VehiclePickerProps): ReactNode {
+export function VehiclePicker(props: VehiclePickerProps): ReactNode {
+  const { selectedId, onSelect, onAdd, onClose } = props;
   const { t } = useTranslation();
   const { formatVehicle } = useFormatter();
   const vehicles = useVehicles().data?.items ?? [];
@@ -36,7 +38,7 @@ export function VehiclePicker({ selectedId, onSelect, onClose }: VehiclePickerPr
             key={vehicle.id}
             picture={<VehicleIllustration bodyType={vehicle.bodyType} width={72} />}
             title={formatVehicle(vehicle)}
-            subtitle={joinDetails([vehicle.nickname, isolateLtr(`…${getVinSuffix(vehicle.vin)}`)])}
+            subtitle={joinDetails([isolateLtr(`…${getVinSuffix(vehicle.vin)}`), vehicle.nickname])}
             isSelected={vehicle.id === selectedId}
             onPress={() => selectVehicle(vehicle.id)}
           />
@@ -48,7 +50,7 @@ export function VehiclePicker({ selectedId, onSelect, onClose }: VehiclePickerPr
           onPress={() => selectVehicle(null)}
         />
       </CardList>
-      <AddVehicleButton onOpen={onClose} />
+      <AddVehicleButton onPress={onAdd} />
     </ModalSheet>
   );
 }

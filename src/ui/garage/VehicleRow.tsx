@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Vehicle } from '@/core/schemas/vehicles';
 import { getVinSuffix } from '@/core/vin';
@@ -13,6 +13,9 @@ import { VehicleIllustration } from '../illustrations/VehicleIllustration';
 import { SIZES, SPACING } from '../tokens';
 import { VehiclePressable } from './VehiclePressable';
 
+const MAX_PICTURE_WIDTH = 100;
+const PICTURE_WINDOW_FRACTION = 0.25;
+
 interface VehicleRowProps {
   vehicle: Vehicle;
   onPress: () => void;
@@ -22,9 +25,11 @@ interface VehicleRowProps {
 export function VehicleRow(props: VehicleRowProps): ReactNode {
   const { vehicle } = props;
   const fullName = useFormatter().formatVehicle(vehicle);
+  const windowWidth = useWindowDimensions().width;
+  const pictureWidth = Math.min(MAX_PICTURE_WIDTH, windowWidth * PICTURE_WINDOW_FRACTION);
   return (
     <VehiclePressable {...props} isActive={false} style={styles.row}>
-      <VehicleIllustration bodyType={vehicle.bodyType} width={100} />
+      <VehicleIllustration bodyType={vehicle.bodyType} width={pictureWidth} />
       <Column gap="xs" isFlexible>
         <Column>
           <Text variant="name">{vehicle.nickname ?? fullName}</Text>

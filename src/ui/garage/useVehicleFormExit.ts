@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,11 +17,13 @@ export function useVehicleFormExit({ hasEdits, isSaved }: VehicleFormState): voi
   const { haptics } = useServices();
   const showSnackbar = useShowSnackbar();
   useDiscardPrompt(hasEdits && !isSaved);
+  // Settings can be opened over the form during a save, and router.back() would close that.
+  const shouldClose = useIsFocused() && isSaved;
 
   useEffect(() => {
-    if (!isSaved) return;
+    if (!shouldClose) return;
     haptics.playSuccess();
     showSnackbar({ text: t('garage.form.saved') });
     router.back();
-  }, [isSaved, haptics, showSnackbar, t]);
+  }, [shouldClose, haptics, showSnackbar, t]);
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { CAMRY, PATROL, UNDECODABLE_TOYOTA_VIN } from '../../api/fixtures';
 import { fillField, openTab, pressButton, pressControl } from '../support/gestures';
@@ -90,6 +90,28 @@ describe('a decoded vehicle', () => {
     expect(await saveVehicle(app)).toMatchObject({ year: 2019, decoded: false, engine: null });
   });
 
+  it('is saved although the response is lost', async () => {
+    const app = await submitVin(CAMRY.vin);
+    await screen.findByText('We found your car');
+    await app.api.addFault('lostResponse', 'POST /vehicles');
+
+    expect(await saveVehicle(app)).toMatchObject(CAMRY);
+  });
+
+  it('leaves Settings open when its save ends there', async () => {
+    const { api } = await submitVin(CAMRY.vin);
+    await screen.findByText('We found your car');
+    await api.addFault('slow', 'POST /vehicles');
+    await pressButton('Save car');
+    await pressButton('Settings');
+    await waitFor(async () => expect(await api.listRequests('POST /vehicles')).toHaveLength(1));
+
+    await api.releaseResponses();
+
+    await screen.findByText('Active car', { includeHiddenElements: true });
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
   it('can be saved again after a failed save', async () => {
     const app = await submitVin(CAMRY.vin);
     await screen.findByText('We found your car');
@@ -121,6 +143,17 @@ describe('the manual form', () => {
     await pressButton('Use “Mark X”');
 
     expect(await saveVehicle(app)).toMatchObject({ model: 'Mark X', decoded: false });
+  });
+
+  it('keeps a model that was typed before any make', async () => {
+    await submitVin('00000000000000000');
+    await pressButton(/^Model/);
+    await typeQuery('Mark X');
+    await pressButton('Use “Mark X”');
+
+    await pressButton('Toyota');
+
+    expect(await findButton(/^Model/)).toHaveTextContent(/Mark X/);
   });
 
   it('needs a new model once the make is changed', async () => {

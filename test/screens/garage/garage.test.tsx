@@ -2,9 +2,9 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 
 import { CAMRY, PATROL } from '../../api/fixtures';
-import { openTab, pressButton, pressControl } from '../support/gestures';
+import { fillField, openTab, pressButton, pressControl } from '../support/gestures';
 import { launchApp } from '../support/launchApp';
-import { findButton, findHeading, typeQuery } from '../support/searchSteps';
+import { findButton, typeQuery } from '../support/searchSteps';
 
 const CAMRY_MENU = 'Options for Toyota Camry 2018';
 
@@ -106,6 +106,14 @@ describe('a confirmed search result', () => {
     expect(await screen.findByText('Not confirmed')).toBeOnTheScreen();
   });
 
+  it('opens for the next vehicle when the server no longer has the active one', async () => {
+    await app.guest.client.delete(`/vehicles/${app.guest.vehicles[0].id}`);
+
+    await pressButton(/^Sun visor/);
+
+    expect(await screen.findByText('Not confirmed for your Patrol 2019')).toBeOnTheScreen();
+  });
+
   it('has no badge once the chip chooses no vehicle', async () => {
     await pressButton(/^Parts for/);
     await pressControl('radio', /^Any car/);
@@ -114,11 +122,14 @@ describe('a confirmed search result', () => {
   });
 });
 
-it('the chip on Search adds a vehicle', async () => {
+it('the chip on Search adds a vehicle and chooses it', async () => {
   await launchApp({ vehicles: [CAMRY] });
 
   await pressButton('Parts for Toyota Camry 2018');
   await pressButton('Add car');
+  await fillField('VIN (chassis number)', PATROL.vin);
+  await pressButton('Find my car');
+  await pressButton('Save car');
 
-  expect(await findHeading('Add car')).toBeOnTheScreen();
+  expect(await findButton('Parts for Nissan Patrol 2019')).toBeOnTheScreen();
 });
