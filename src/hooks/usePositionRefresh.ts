@@ -20,7 +20,9 @@ export function usePositionRefresh(): void {
   const refreshPosition = useCallback(async () => {
     if (readValue(store, LOCATION)?.mode !== 'gps') return;
     const permission = await location.getPermission();
-    const position = permission === 'granted' ? (await location.getPosition()).coordinates : null;
+    // Closing a system dialog is a return to the foreground, which would open it again.
+    const position =
+      permission === 'granted' && (await location.getPosition({ isSilent: true })).coordinates;
 
     // The user may have chosen a city or deleted the data while the request was running.
     const savedLocation = readValue(store, LOCATION);

@@ -57,8 +57,8 @@ export type PositionResult =
   | { coordinates?: undefined; error: PositionError };
 
 export interface LocationService extends PermissionService {
-  /** Needs a granted permission. */
-  getPosition(): Promise<PositionResult>;
+  /** Needs a granted permission. Unless `isSilent`, Android may ask to improve the accuracy. */
+  getPosition(options?: { isSilent?: boolean }): Promise<PositionResult>;
   /** Opens the system screen that is closest to the location services switch. */
   openLocationSettings(): Promise<void>;
 }

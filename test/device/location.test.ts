@@ -32,6 +32,14 @@ it('returns the coordinates of a position', async () => {
   expect(await location.getPosition()).toEqual({ coordinates: { lat: 24.7, lng: 46.6 } });
 });
 
+it("keeps Android's accuracy dialog closed for a silent request", async () => {
+  await location.getPosition({ isSilent: true });
+
+  expect(getCurrentPositionAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
+});
+
 it('reports that location services are off', async () => {
   hasServicesEnabledAsync.mockResolvedValueOnce(false);
 

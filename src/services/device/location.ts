@@ -14,10 +14,13 @@ import { toPermissionState } from './permissions';
 /** expo-location has no timeout option, and a request made indoors may never settle. */
 const POSITION_TIMEOUT_MS = 12_000;
 
-async function readPosition(): Promise<PositionResult> {
+async function readPosition(isSilent: boolean): Promise<PositionResult> {
   try {
     if (!(await hasServicesEnabledAsync())) return { error: 'services_off' };
-    const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.Balanced });
+    const { coords } = await getCurrentPositionAsync({
+      accuracy: Accuracy.Balanced,
+      mayShowUserSettingsDialog: !isSilent,
+    });
     return { coordinates: { lat: coords.latitude, lng: coords.longitude } };
   } catch {
     return { error: 'unavailable' };
@@ -28,10 +31,10 @@ export const location: LocationService = {
   getPermission: async () => toPermissionState(await getForegroundPermissionsAsync()),
   requestPermission: async () => toPermissionState(await requestForegroundPermissionsAsync()),
 
-  getPosition: () =>
+  getPosition: ({ isSilent = false } = {}) =>
     new Promise((resolve) => {
       const timer = setTimeout(() => resolve({ error: 'timeout' }), POSITION_TIMEOUT_MS);
-      void readPosition()
+      void readPosition(isSilent)
         .then(resolve)
         .finally(() => clearTimeout(timer));
     }),
