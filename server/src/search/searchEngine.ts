@@ -18,8 +18,9 @@ import { listHighlights } from './highlights';
 import { decodeCursor, FIRST_PAGE, readHitPage } from './paging';
 import { planListing, planSearch, suggestMode } from './query/planner';
 import type { SearchPlan } from './query/searchPlan';
-import { createCategoryCondition, createOfferCondition } from './storage/conditions';
+import { createCategoryCondition } from './storage/conditions';
 import { createIndexReader } from './storage/indexReader';
+import { createOfferConditionBuilder } from './storage/offerCondition';
 import { createVocabulary } from './storage/vocabulary';
 
 type SearchParts = (query: SearchQuery, scope: PartScope) => SearchPage;
@@ -39,6 +40,7 @@ export function createSearchEngine({ catalogue, vehicleResolver }: Dependencies)
   const index = createIndexReader(catalogue);
   const context = { analyser, index, vocabulary: createVocabulary(catalogue, analyser.lexicon) };
   const partLoader = createPartLoader(catalogue);
+  const buildOfferCondition = createOfferConditionBuilder(catalogue);
 
   function getHighlights(part: Part, { highlightTokens }: SearchPlan): SearchResult['highlights'] {
     if (!highlightTokens) return undefined;
@@ -57,7 +59,7 @@ export function createSearchEngine({ catalogue, vehicleResolver }: Dependencies)
     if (!plan) return { items: [], stores: [], suggestedMode: suggestMode(context, query, mode) };
 
     const categoryConditions = category ? [createCategoryCondition(category)] : [];
-    const offerCondition = createOfferCondition(scope.filters, scope.origin);
+    const offerCondition = buildOfferCondition(scope.filters, scope.origin);
     const conditions = compact([...categoryConditions, offerCondition]);
     const { hits, nextCursor } = readHitPage(index, plan.tiers, conditions, start);
     if (hits.length === 0 && offerCondition && !cursor) {
