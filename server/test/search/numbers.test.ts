@@ -99,6 +99,14 @@ describe('number search', () => {
     assert.deepEqual(await findSkus('400638133393', { mode: 'barcode' }), []);
   });
 
+  for (const query of ['OE:04465-33450', 'رقم04465-33450']) {
+    it(`finds the number that is joined to a label in "${query}"`, async () => {
+      const { findSkus } = await createCatalogue(PARTS);
+
+      assert.deepEqual(await findSkus(query), ['BP-1001']);
+    });
+  }
+
   it('names the words around a number that its part lacks', async () => {
     const { searchParts } = await createCatalogue(PARTS);
 

@@ -52,6 +52,10 @@ describe('positions', () => {
     ['rear shock LH', 'Rear left shock'],
     ['مساعد ورا يمين', 'Rear right shock'],
     ['driver side front shock', 'Front left shock'],
+    ["passenger's side rear shock", 'Rear right shock'],
+    ['مساعد جدام جهة السواق', 'Front left shock'],
+    ['FL shock', 'Front left shock'],
+    ['shock RL', 'Rear left shock'],
   ]) {
     it(`finds only "${name}" for "${query}"`, async () => {
       const { findNames } = await createCatalogue(SHOCKS);
@@ -73,6 +77,17 @@ describe('positions', () => {
       const { findNames } = await createCatalogue([name]);
 
       assert.deepEqual(await findNames(query), []);
+    });
+  }
+
+  for (const [query, names] of [
+    ['front and rear left shocks', ['Front left shock', 'Rear left shock']],
+    ['مساعد خلفي يمين ويسار', ['Rear left shock', 'Rear right shock']],
+  ]) {
+    it(`finds both of the opposite positions in "${query}"`, async () => {
+      const { findNames } = await createCatalogue(SHOCKS);
+
+      assert.deepEqual(await findNames(query), names);
     });
   }
 

@@ -52,6 +52,7 @@ describe('correction', () => {
     ['a missing space between other words', 'فحماتكامري', 'فحمات كامري', PADS],
     ['an extra space', 'bat tery', 'battery', BATTERY],
     ['a missing space before a year', 'camry2018', 'Camry 2018', PADS],
+    ['a missing space after a year', '2018camry', '2018 Camry', PADS],
     ['one word, and restores the spelling of the rest', 'فخمات اماميه', 'فحمات أمامية', PADS],
   ]) {
     it(`corrects ${mistake}`, async () => {
@@ -78,6 +79,8 @@ describe('omission', () => {
     ['بطاريه اماميه', ['أمامية']],
     ['brake pads 04465-33450', ['04465-33450']],
     ['purple battrey', ['purple']],
+    ['good battery', ['good']],
+    ['بدو فحمات', ['بدو']],
   ]) {
     it(`names what it leaves out of "${query}"`, async () => {
       const { searchParts } = await createCatalogue(NAMES);
@@ -86,13 +89,20 @@ describe('omission', () => {
     });
   }
 
-  it('does not count a function word as left out', async () => {
-    const { searchParts } = await createCatalogue(NAMES);
+  for (const query of [
+    'brake pads for the camry',
+    'I need a battery for my car',
+    'brake pads price near me',
+    'كم سعر فحمات لسيارتي',
+  ]) {
+    it(`neither corrects nor reports the function words of "${query}"`, async () => {
+      const { searchParts } = await createCatalogue(NAMES);
 
-    const { items, omittedWords } = await searchParts('brake pads for the camry');
+      const { items, correctedQuery, omittedWords } = await searchParts(query);
 
-    assert.deepEqual([items.length, omittedWords], [1, undefined]);
-  });
+      assert.deepEqual([items.length, correctedQuery, omittedWords], [1, undefined, undefined]);
+    });
+  }
 
   for (const query of ['camry radiator', 'purple front', 'purple 2018']) {
     it(`finds nothing rather than unrelated parts for "${query}"`, async () => {

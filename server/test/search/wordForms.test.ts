@@ -37,6 +37,7 @@ describe('word forms', () => {
     ['an English plural in -es', 'switches', 'Switch'],
     ['an English plural in -ies', 'batteries', 'Battery'],
     ['the slash of an abbreviation', 'ac hose', 'A/C hose'],
+    ['the dots of an abbreviation', 'a.c. hose', 'A/C hose'],
     ['the dash of an oil grade', '5w-30', 'Engine oil 5W30'],
     ['Arabic joined to Latin in a name', 'النترا ad', 'فلتر النتراAD'],
     ['Arabic joined to Latin in a query', 'النتراAD', 'فلتر النترا AD'],

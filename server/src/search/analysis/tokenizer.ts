@@ -9,10 +9,10 @@ const INNER_SEPARATOR = String.raw`(?:(?<=\p{N})\.|(?<=\d[A-Za-z]{1,2})-)(?=\p{N
 const ARABIC_WORD = `${ARABIC_LETTER}[${ARABIC_LETTER}${MARK_OR_INVISIBLE}]*`;
 const ALPHANUMERICS = `${OTHER_LETTER_OR_DIGIT}[${OTHER_LETTER_OR_DIGIT}${MARK_OR_INVISIBLE}]*`;
 const OTHER_WORD = `${ALPHANUMERICS}(?:${INNER_SEPARATOR}${ALPHANUMERICS})*`;
-const SLASHED_ABBREVIATION = String.raw`[A-Za-z]/[A-Za-z]\b`;
+const ABBREVIATION = String.raw`[A-Za-z](?:/[A-Za-z]|(?:\.[A-Za-z])+)\b`;
 
-/** A/C is one word. A word ends where Arabic letters meet digits or another script: النتراAD. */
-const WORD = new RegExp([SLASHED_ABBREVIATION, ARABIC_WORD, OTHER_WORD].join('|'), 'gv');
+/** A/C and A.C are one word. A word ends where Arabic meets digits or another script: النتراAD. */
+const WORD = new RegExp([ABBREVIATION, ARABIC_WORD, OTHER_WORD].join('|'), 'gv');
 
 /** Returns each word of `text` as it is written, with its index in UTF-16 code units. */
 export function splitWords(text: string): { text: string; start: number }[] {
@@ -23,9 +23,9 @@ export function splitWords(text: string): { text: string; start: number }[] {
   return words;
 }
 
-/** A compatibility character can expand to punctuation, as ½ does, which is removed. */
+/** Removes all punctuation but a decimal point, also what a character such as ½ expands to. */
 export function normalizeWord(word: string): string {
-  return normalizeText(word).replace(/[^\p{L}\p{N}.]/gu, '');
+  return normalizeText(word).replace(/[^\p{L}\p{N}.]|\.(?!\p{N})/gu, '');
 }
 
 export function listNormalizedWords(text: string): string[] {

@@ -1,4 +1,5 @@
 import type { VehicleIdentity } from '@/core/compatibility';
+import isEqual from 'lodash/isEqual';
 import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
 
@@ -7,7 +8,7 @@ import type { QueryContext } from './context';
 import { listPhraseTexts, omitPhrases } from './omission';
 import { planEmbeddedNumber, planExactNumber, planLooseNumber } from './pastedNumber';
 import { rankReadings } from './ranking';
-import { parseReading, type Reading } from './reading';
+import { listPositions, parseReading, type Reading } from './reading';
 import type { SearchPlan } from './searchPlan';
 import { listCorrectedTexts, restoreSpelling, separateJoinedTerms } from './spelling';
 import { isRecognised, listMeaningTokens, listWordTokens } from '../analysis/phrase';
@@ -15,6 +16,22 @@ import { isRecognised, listMeaningTokens, listWordTokens } from '../analysis/phr
 function listHighlightTokens(readings: Reading[]): Set<string> {
   const phrases = readings.flatMap((reading) => reading.phrases);
   return new Set([...phrases.flatMap(listMeaningTokens), ...phrases.flatMap(listWordTokens)]);
+}
+
+function countUnrecognisedPhrases({ phrases }: Reading): number {
+  return phrases.filter((phrase) => !isRecognised(phrase)).length;
+}
+
+/**
+ * Whether a correction gives the query its part or a position. It then stands even if no part has
+ * that word: "radiater camry" must not list other Camry parts, nor "frnot pads" rear ones.
+ */
+function isEssentialCorrection(typed: Reading, corrected: Reading): boolean {
+  if (countUnrecognisedPhrases(corrected) >= countUnrecognisedPhrases(typed)) return false;
+  const hasTypedPart = corrected.phrases.some(({ concepts }) =>
+    isEqual(concepts, typed.head?.concepts),
+  );
+  return !hasTypedPart || listPositions(corrected).length > listPositions(typed).length;
 }
 
 /** Plans a Name search with the smallest change to the normalised `query` that finds a part. */
@@ -49,18 +66,18 @@ export function planNameSearch(
     return { ...createPlan(text, [reading]), omittedWords };
   }
 
-  function countUnrecognisedPhrases(text: string): number {
-    return analyser.listPhrases(text).filter((phrase) => !isRecognised(phrase)).length;
-  }
-
   function planChangedText(): SearchPlan | undefined {
     const correctedTexts = listCorrectedTexts(context, typedText);
     const correctedPlan = planAllWords(correctedTexts);
     if (correctedPlan) return correctedPlan;
-    const bestText = minBy(correctedTexts, countUnrecognisedPhrases) ?? typedText;
-    // A correction to a listed word stands even if it is then omitted: "frnot" must exclude rear.
-    const isListed = countUnrecognisedPhrases(bestText) < countUnrecognisedPhrases(typedText);
-    const texts = isListed ? [bestText] : uniq([typedText, bestText]);
+    const bestText =
+      minBy(correctedTexts, (text) => countUnrecognisedPhrases(parseReading(analyser, text))) ??
+      typedText;
+    const isEssential = isEssentialCorrection(
+      parseReading(analyser, typedText),
+      parseReading(analyser, bestText),
+    );
+    const texts = isEssential ? [bestText] : uniq([typedText, bestText]);
     return minBy(texts.map(planFewerWords), (plan) => plan?.omittedWords?.length);
   }
 

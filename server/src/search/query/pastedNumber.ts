@@ -14,6 +14,8 @@ import type { NumberTier } from '../storage/indexReader';
 const MIN_NUMBER_LENGTH = 5;
 /** Consecutive words with a digit, as in "04465 33450". */
 const SPACED_NUMBER = /[^\s\d]*\d\S*( [^\s\d]*\d\S*)+/g;
+/** Ends a label that has no space before its number, as in "OE:04465-33450". */
+const LABEL_SEPARATOR = /[ :#\p{Script=Arabic}]+/u;
 
 interface ExactNumber {
   tier: NumberTier;
@@ -48,7 +50,8 @@ export function planLooseNumber({ index }: QueryContext, query: string): SearchP
 
 /** Finds a number among other words. Those that its part lacks are reported as omitted. */
 export function planEmbeddedNumber(context: QueryContext, query: string): SearchPlan | undefined {
-  for (const segment of union(query.match(SPACED_NUMBER), query.split(' '))) {
+  const words = [...query.split(' '), ...query.split(LABEL_SEPARATOR)];
+  for (const segment of union(query.match(SPACED_NUMBER), words)) {
     const exactNumber = findExactNumber(context, segment);
     if (!exactNumber) continue;
     const otherText = query.replaceAll(segment, '');

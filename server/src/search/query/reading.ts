@@ -2,6 +2,7 @@ import difference from 'lodash/difference';
 
 import { matchAll, matchAny, matchExcept, matchToken } from './matchExpression';
 import type { Analyser } from '../analysis/analyser';
+import type { Concept } from '../analysis/dictionaryFiles';
 import { findHeadPhrase, listPartConcepts } from '../analysis/headPhrase';
 import {
   isAlwaysKind,
@@ -64,13 +65,28 @@ function matchYear(year: string, phrases: Phrase[]): string {
   );
 }
 
-function matchPhrase(phrase: Phrase, { phrases }: Reading): string {
+/** Returns the query's positions, also those that are omitted or are one word of a term. */
+export function listPositions({ phrases, omittedPhrases }: Reading): Concept[] {
+  return [...phrases, ...omittedPhrases]
+    .flatMap(({ concepts, words }) => concepts.concat(...words.map((word) => word.forms.concepts)))
+    .filter((concept) => concept.oppositeId !== null);
+}
+
+/** Returns the opposites of `positions` that the query also has: "front and rear" means either. */
+function listRequestedOpposites(positions: Concept[], reading: Reading): Concept[] {
+  return listPositions(reading).filter(({ id }) =>
+    positions.some((position) => position.oppositeId === id),
+  );
+}
+
+function matchPhrase(phrase: Phrase, reading: Reading): string {
   if (isYearPhrase(phrase)) {
-    return matchAll(phrase.words.map((word) => matchYear(word.forms.normalized, phrases)));
+    return matchAll(phrase.words.map((word) => matchYear(word.forms.normalized, reading.phrases)));
   }
   const meanings = [
     ...listMeaningTokens(phrase),
     ...listVehicleKeys(phrase).map((key) => toCompatibilityToken(key)),
+    ...listRequestedOpposites(phrase.concepts, reading).map(({ id }) => toConceptToken(id)),
   ].map(matchToken);
   // The words of one model can be in the name of another: Land Cruiser Prado is no Land Cruiser.
   if (namesModel(phrase) && !isSingleTermWord(phrase)) return matchAny(meanings);
@@ -78,17 +94,17 @@ function matchPhrase(phrase: Phrase, { phrases }: Reading): string {
 }
 
 /** A position that is omitted, or is one word of a term, still excludes its opposite. */
-function listExclusions({ phrases, omittedPhrases }: Reading): string[] {
-  const wordConcepts = [...phrases, ...omittedPhrases]
-    .flatMap((phrase) => phrase.words)
-    .flatMap((word) => word.forms.concepts);
-  const omittedConcepts = omittedPhrases.flatMap((phrase) => phrase.concepts);
-  const requiredConcepts = phrases.flatMap((phrase) => phrase.concepts);
-  return difference([...wordConcepts, ...omittedConcepts], requiredConcepts).flatMap(
-    ({ id, oppositeId }) =>
-      oppositeId
-        ? matchExcept(matchToken(toConceptToken(oppositeId)), [matchToken(toConceptToken(id))])
-        : [],
+function listExclusions(reading: Reading): string[] {
+  const positions = listPositions(reading);
+  const requiredConcepts = reading.phrases.flatMap((phrase) => phrase.concepts);
+  return difference(
+    positions,
+    requiredConcepts,
+    listRequestedOpposites(positions, reading),
+  ).flatMap(({ id, oppositeId }) =>
+    oppositeId
+      ? matchExcept(matchToken(toConceptToken(oppositeId)), [matchToken(toConceptToken(id))])
+      : [],
   );
 }
 

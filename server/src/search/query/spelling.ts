@@ -16,11 +16,19 @@ const ARABIC_LETTERS = [...'ابتثجحخدذرزسشصضطظعغفقكلمنه
 const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 /** Shorter words are one edit away from too many others. A word with a digit is never edited. */
 const EDITABLE_WORD = /^\p{L}{3,20}$/u;
-/** A code, such as 04465 or 6pk1257, is never split. */
-const SPLITTABLE_WORD = /^\p{L}{3}.{1,30}$/u;
+/** Matches camry2018 and 70ah. A code, such as 04465 or 6pk1257, is never split. */
+const SPLITTABLE_WORD = /^(\p{L}{3}.{1,30}|\d{2,4}\p{L}{2,20})$/u;
 const MIN_SPLIT_WORD_LENGTH = 2;
 const MAX_CORRECTED_WORD_COUNT = 3;
 const MAX_CORRECTED_TEXT_COUNT = 8;
+/** These are not in the dictionary, because in a part's name FL can be a facelift. */
+const CORNERS_BY_ABBREVIATION = new Map([
+  ['fl', 'front left'],
+  ['lf', 'front left'],
+  ['rf', 'front right'],
+  ['rl', 'rear left'],
+  ['lr', 'rear left'],
+]);
 
 /** Returns `text` with each word for which `getReplacement` returns a string replaced by it. */
 function replaceWords(
@@ -77,6 +85,8 @@ function listSplits(context: QueryContext, word: string): string[] {
 
 function listCorrections(context: QueryContext, { forms }: Word): string[] {
   const { normalized, stem } = forms;
+  const corner = CORNERS_BY_ABBREVIATION.get(normalized);
+  if (corner) return [corner];
   // Most words are listed without the Arabic article and without the English plural ending.
   const bareWord = isArabic(normalized) ? removeArticle(normalized) : stem;
   return uniq([
