@@ -80,6 +80,7 @@ describe('omission', () => {
     ['brake pads 04465-33450', ['04465-33450']],
     ['purple battrey', ['purple']],
     ['good battery', ['good']],
+    ['فلتر جيب النترا', ['جيب']],
     ['بدو فحمات', ['بدو']],
   ]) {
     it(`names what it leaves out of "${query}"`, async () => {
@@ -103,6 +104,12 @@ describe('omission', () => {
       assert.deepEqual([items.length, correctedQuery, omittedWords], [1, undefined, undefined]);
     });
   }
+
+  it('does not omit a part term for parts that only mention the requested one', async () => {
+    const { findNames } = await createCatalogue(['Fuel filter with clips']);
+
+    assert.deepEqual(await findNames('bumper clip'), []);
+  });
 
   for (const query of ['camry radiator', 'purple front', 'purple 2018']) {
     it(`finds nothing rather than unrelated parts for "${query}"`, async () => {

@@ -3,7 +3,7 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
 import { hasMatchingPart, type QueryContext } from './context';
-import type { Reading } from './reading';
+import { matchReadingAsHead, namesModel, type Reading } from './reading';
 import { restoreSpelling } from './spelling';
 import { isAlwaysKind, isRecognised, isYearPhrase, type Phrase } from '../analysis/phrase';
 
@@ -25,6 +25,7 @@ function groupByImportance({ phrases, head }: Reading): Phrase[][] {
   const [codes, otherPhrases] = partition(phrases, isCode);
   const sortedPhrases = sortBy(otherPhrases, [
     (phrase) => phrase !== head,
+    (phrase) => !namesModel(phrase),
     (phrase) => phrase.vehicles.length === 0,
     (phrase) => !isRecognised(phrase),
   ]);
@@ -43,7 +44,10 @@ export function omitPhrases(context: QueryContext, reading: Reading): Reading | 
     if (hasMatchingPart(context, candidate)) best = candidate;
   }
   const hasSubject = best.head ? best.phrases.includes(best.head) : best.phrases.some(isSubject);
-  return hasSubject ? best : undefined;
+  if (!hasSubject) return undefined;
+  // Without its first word, "bumper clip" can find other clips, but not a filter with clips.
+  const omitsPartTerm = best.omittedPhrases.some((phrase) => isAlwaysKind(phrase, 'part'));
+  return !omitsPartTerm || context.index.hasMatch(matchReadingAsHead(best)) ? best : undefined;
 }
 
 /** Returns each of `phrases` for display. The halves of a code such as 92101-22310 stay joined. */

@@ -40,7 +40,7 @@ export function parseReading(analyser: Analyser, text: string): Reading {
   };
 }
 
-function namesModel(phrase: Phrase): boolean {
+export function namesModel(phrase: Phrase): boolean {
   return phrase.vehicles.some((vehicle) => vehicle.modelKey !== null);
 }
 
