@@ -58,9 +58,15 @@ function assertKnownFields(
   }
 }
 
-/** Ignores case, punctuation and the Arabic article, so that "سعر" matches "السعر". */
+/** Ignores case, punctuation and the Arabic article: "سعر" is "السعر", and "Part #" is "Part No". */
 function normalizeTitle(title: string): string {
-  return normalizeKey(normalizeText(title).replace(/(^| )ال/g, ' ')) || title;
+  return (
+    normalizeKey(
+      normalizeText(title)
+        .replace(/(^| )ال/g, ' ')
+        .replace(/#$/, 'no'),
+    ) || title
+  );
 }
 
 function listCandidates(

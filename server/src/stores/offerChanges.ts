@@ -7,6 +7,7 @@ import { createBranchDirectory } from './branchDirectory';
 import type { OfferChange } from './offerSchemas';
 import { HttpError } from '../http/errors';
 import type { Field } from '../imports/fields';
+import { createIdSpellingResolver } from '../imports/keySpellings';
 import { Row, tryImportRow } from '../imports/row';
 import type { ImportFormat } from '../imports/types';
 
@@ -21,7 +22,10 @@ export function applyOfferChanges<Counts>(
 ): Counts {
   const { catalogue } = dependencies;
   const branchesById = createBranchDirectory(catalogue)();
-  const foreignItem = items.find((item) => branchesById.get(item.branchId)?.store.id !== storeId);
+  const resolveBranchId = createIdSpellingResolver(catalogue, 'branches');
+  const foreignItem = items.find(
+    (item) => branchesById.get(resolveBranchId(item.branchId))?.store.id !== storeId,
+  );
   if (foreignItem) {
     const message = `branchId must be a branch of store ${storeId}, received "${foreignItem.branchId}"`;
     throw new HttpError('forbidden', message);

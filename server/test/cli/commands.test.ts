@@ -98,6 +98,12 @@ describe('admin create-store-token and revoke-store-token', () => {
     assert.equal((await otherStore.get('/store/quotes')).status, 401);
   });
 
+  it('accept a store id in another case', async () => {
+    const client = createClient(fixture.app, createStoreToken(fixture.dependencies, 'SAHM'));
+
+    assert.equal((await client.get('/store/quotes')).status, 200);
+  });
+
   it('name an unknown store', () => {
     const { dependencies } = createTestServer();
 

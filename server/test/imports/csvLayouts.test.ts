@@ -28,6 +28,7 @@ describe('a CSV file gives the same record as the clean file', () => {
     'spaces around cells': CLEAN_FILE.replaceAll(',', ' , '),
     'spaces before quoted cells': `${OFFER_HEADER}\n"${CLEAN_ROW.replaceAll(',', '", "')}"`,
     'headers in another case': `Branch ID,SKU,Price,CURRENCY,Condition,Qty\n${CLEAN_ROW}`,
+    'a number sign in a header': CLEAN_FILE.replace('sku', 'Part #'),
     'keys in another case': CLEAN_FILE.replace('sahm-olaya,BP', 'SAHM-Olaya,bp'),
     'Arabic headers': `الفرع,رقم القطعة,السعر,العملة,الحالة,الكمية\n${CLEAN_ROW}`,
     'columns in another order': [OFFER_HEADER, CLEAN_ROW]

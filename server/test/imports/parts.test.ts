@@ -67,6 +67,14 @@ describe('importing parts', () => {
     await assert.rejects(importText('parts', content), /Give each part its own SKU/);
   });
 
+  it('reads OE numbers under the header "OEM No."', async () => {
+    const { importText, listParts } = await createImportFixture();
+
+    await importText('parts', 'sku,name,OEM No.\nF-1,Filter,90915-YZZE1');
+
+    assert.deepEqual(listParts()[0].oeNumbers, ['90915-YZZE1']);
+  });
+
   it('lists the headers that it ignored', async () => {
     const { importText } = await createImportFixture();
 

@@ -93,6 +93,14 @@ describe('PUT /store/offers', () => {
     });
   }
 
+  it("accepts the store's branch id in another case", async () => {
+    const { putOffers, findOwnOffer } = await createStoreFixture();
+
+    await putOffers({ ...OWN_OFFER, branchId: 'SAHM-Olaya', price: 199.5 });
+
+    assert.equal((await findOwnOffer()).price, 199.5);
+  });
+
   it('applies no item when one is invalid', async () => {
     const { putOffers, findOwnOffer } = await createStoreFixture();
 

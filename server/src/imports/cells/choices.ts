@@ -44,8 +44,7 @@ export const parseSource = requireChoice(
   'must be supplier or catalog (مورد، كتالوج)',
 );
 
-/** Not listed, because each names several currencies: ريال, درهم, دينار and د.ا (AED or JOD). */
-export const findCurrency = createChoiceFinder<string>({
+const findCurrency = createChoiceFinder<string>({
   ...Object.fromEntries(Intl.supportedValuesOf('currency').map((code) => [code, []])),
   SAR: ['SR', 'ر.س', 'ريال سعودي'],
   AED: ['درهم إماراتي'],
@@ -59,6 +58,23 @@ export const findCurrency = createChoiceFinder<string>({
   USD: ['$', 'دولار أمريكي'],
   EUR: ['€', 'يورو'],
 });
+
+/** Each of these names several currencies, so it can label a price but not select its currency. */
+const SHARED_CURRENCY_NAMES = [
+  { names: ['ريال', 'riyal'], currencies: ['SAR', 'QAR', 'OMR', 'YER'] },
+  { names: ['درهم', 'dirham', 'Dh', 'Dhs'], currencies: ['AED', 'MAD'] },
+  { names: ['دينار', 'dinar'], currencies: ['KWD', 'BHD', 'JOD', 'IQD', 'LYD', 'TND', 'DZD'] },
+  { names: ['جنيه'], currencies: ['EGP', 'SDG'] },
+  { names: ['د.إ'], currencies: ['AED', 'JOD'] },
+];
+
+export function isCurrencyLabel(label: string, currency: string): boolean {
+  const isSharedName = SHARED_CURRENCY_NAMES.some(
+    ({ names, currencies }) =>
+      currencies.includes(currency) && names.map(normalizeKey).includes(normalizeKey(label)),
+  );
+  return isSharedName || findCurrency(label) === currency;
+}
 
 export const parseCurrency = requireChoice(
   findCurrency,

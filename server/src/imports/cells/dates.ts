@@ -25,6 +25,8 @@ const UNAMBIGUOUS_FORMATS = [
   'EEEE MMMM do yyyy',
 ];
 const FORMATS_BY_ORDER = { dmy: ['d M yyyy', 'd M yy'], mdy: ['M d yyyy', 'M d yy'] };
+/** Arabic dates often end in م, for ميلادي. */
+const GREGORIAN_MARK = / ?م$/;
 const TIME_SUFFIX =
   /[T ](?<hour>\d\d?)(?<rest>(:\d\d){1,2}(\.\d+)?) ?(?<period>[AP]M|[صم])? ?(?<utc>Z|UTC|GMT)?(?<offset>[+-]\d\d(:?\d\d)?)?$/;
 
@@ -49,7 +51,8 @@ export function createTimestampParser(now: Date, dateOrder?: DateOrder): CellPar
 
   return (cell) => {
     const text = String(cell);
-    const timestamp = STORED_TIMESTAMP.test(text) ? text : parseSpelledDate(text);
+    const isStoredForm = STORED_TIMESTAMP.test(text) && text >= String(MIN_YEAR);
+    const timestamp = isStoredForm ? text : parseSpelledDate(text);
     if (timestamp > latestTimestamp) {
       throw new CellError(
         'is in the future. Check the date, or add the UTC offset, as in 2026-03-25 14:30+03:00',
@@ -62,6 +65,7 @@ export function createTimestampParser(now: Date, dateOrder?: DateOrder): CellPar
 /** Returns the one day that `text` can mean in `formats`, as yyyy-MM-dd. */
 function parseDay(text: string, formats: string[]): string {
   const spacedText = text
+    .replace(GREGORIAN_MARK, '')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
     .replace(/[-/.,، ]+/g, ' ')
     .trim();

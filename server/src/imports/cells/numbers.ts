@@ -3,7 +3,7 @@ import { getCurrencyDecimals, toMinorUnits } from '@/core/money';
 import { normalizeDigits } from '@/core/text';
 
 import { CellError, type Cell } from '../row';
-import { findCurrency } from './choices';
+import { isCurrencyLabel } from './choices';
 
 const MAX_PRICE = 10_000_000_000;
 const MAX_QUANTITY = 1_000_000;
@@ -33,7 +33,7 @@ function readLabelledAmount(cell: Cell, currency: string): number | null {
   const text = normalizeDigits(String(cell));
   const amount = AMOUNT.exec(text)?.[0] ?? '';
   const label = text.replace(amount, '').trim();
-  if (/[-−()]/.test(label) || findCurrency(label) !== currency) return null;
+  if (/[-−()]/.test(label) || !isCurrencyLabel(label, currency)) return null;
   return readNumber(amount, getCurrencyDecimals(currency));
 }
 
