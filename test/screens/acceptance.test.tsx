@@ -83,6 +83,7 @@ it('5. With the permission denied, a city from the picker sorts offers by distan
 it('6. Within 10 km and in stock only, no other offer remains', async () => {
   await launchApp({ city: RIYADH });
   await fillField(QUERY_LABEL, '04465-33480');
+  await screen.findByRole('button', { name: /^Front brake pad set/ });
 
   await pressButton('Filters');
   await pressControl('radio', '10 km');
