@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -26,6 +26,8 @@ export default function NewVehicleRoute(): ReactNode {
   const { step, vin, decodedVehicle, details, manualReason, newVehicle, send } = useVinDecoding();
   const [nickname, setNickname] = useState('');
   const creation = useCreateVehicle();
+  // A second tap can arrive before `isPending` has disabled the button.
+  const hasSentRef = useRef(false);
   const savedVehicleId = creation.savedVehicle?.id;
   const { origin } = useLocalSearchParams<{ origin?: 'chip' }>();
   const shouldActivate = useActiveVehicle() === null || origin === 'chip';
@@ -48,7 +50,9 @@ export default function NewVehicleRoute(): ReactNode {
   }
 
   function saveVehicle(): void {
-    if (newVehicle && !savedVehicleId) creation.mutate({ ...newVehicle, nickname });
+    if (!newVehicle || hasSentRef.current) return;
+    hasSentRef.current = true;
+    creation.mutate({ ...newVehicle, nickname }, { onError: () => (hasSentRef.current = false) });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CAMRY, PATROL, UNDECODABLE_TOYOTA_VIN } from '../../api/fixtures';
 import { fillField, openTab, pressButton, pressControl } from '../support/gestures';
@@ -88,6 +88,17 @@ describe('a decoded vehicle', () => {
     await pressControl('radio', '2019');
 
     expect(await saveVehicle(app)).toMatchObject({ year: 2019, decoded: false, engine: null });
+  });
+
+  it('is sent once after a double tap', async () => {
+    const { api } = await submitVin(CAMRY.vin);
+    const button = await findButton('Save car');
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await screen.findByRole('tab', { name: 'Garage' });
+    expect(await api.listRequests('POST /vehicles')).toHaveLength(1);
   });
 
   it('is saved although the response is lost', async () => {
