@@ -20,7 +20,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { Price } from '../offers/Price';
 import { SPACING } from '../tokens';
-import { MAX_COMPACT_FONT_SCALE } from '../typography';
+import { getScript, MAX_COMPACT_FONT_SCALE } from '../typography';
 import { PartImage, usePartImageSize } from './PartImage';
 
 interface PartRowProps {
@@ -61,6 +61,8 @@ export function PartRow(props: PartRowProps): ReactNode {
             color="textMuted"
             isCentered
             numberOfLines={1}
+            // The ellipsis must replace the end of a Latin brand in Arabic too.
+            style={{ writingDirection: getScript(part.brand, false) === 'latin' ? 'ltr' : 'rtl' }}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {isolateText(part.brand)}
@@ -76,7 +78,7 @@ export function PartRow(props: PartRowProps): ReactNode {
           ))}
         </Row>
         <Row gap="xs" isWrapping style={styles.footer}>
-          <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.details}>
+          <Text variant="caption" color="textMuted" style={styles.details}>
             {joinDetails(details)}
           </Text>
           <Price money={price} prefix={pricePrefix} />

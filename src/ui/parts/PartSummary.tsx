@@ -2,7 +2,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { createFavourite } from '@/core/favourites';
 import type { Part } from '@/core/schemas/parts';
@@ -20,6 +20,9 @@ import { TableRow } from '../components/TableRow';
 import { Text } from '../components/Text';
 import { SPACING } from '../tokens';
 import { PartGallery } from './PartGallery';
+
+/** A longer name, at the default text size, goes below the image and takes the card's width. */
+const MAX_INLINE_NAME_LENGTH = 60;
 
 function CodeList({ label, codes }: { label: string; codes: (string | null)[] }): ReactNode {
   const knownCodes = codes.filter((code) => code !== null);
@@ -40,12 +43,13 @@ export function PartSummary({ part }: { part: Part }): ReactNode {
   const toggleFavourite = useToggleFavourite();
   const sharePart = useSharePart();
   const [oeNumber, ...otherOeNumbers] = part.oeNumbers;
+  const isStacked = name.length * useWindowDimensions().fontScale > MAX_INLINE_NAME_LENGTH;
 
   return (
     <CardList>
-      <Row gap="md" isTopAligned style={styles.header}>
+      <Row gap="md" isTopAligned style={[styles.header, isStacked && styles.stacked]}>
         <PartGallery part={part} />
-        <Column gap="xs" isFlexible>
+        <Column gap="xs" isFlexible={!isStacked}>
           <Column>
             {part.brand !== null && (
               <Text variant="caption" weight="semibold" color="textMuted">
@@ -94,5 +98,6 @@ export function PartSummary({ part }: { part: Part }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { padding: SPACING.md },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   actions: { rowGap: 0, marginBottom: -SPACING.sm },
 });
