@@ -1,4 +1,11 @@
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { LIGHT_COLORS } from '@/ui/tokens';
@@ -139,6 +146,16 @@ describe('requests', () => {
     await screen.findByText(/40\+. parts/);
     const requests = (await app.api.listRequests('GET /parts')).slice(2);
     expect(requests.map(({ query }) => query.includes('cursor'))).toEqual([false, true]);
+  });
+
+  it('sends one request for letters that are typed without a pause', async () => {
+    const { api } = await launchApp();
+    const queryBox = screen.getByRole('searchbox');
+
+    for (const text of ['sun v', 'sun vi', 'sun visor']) fireEvent.changeText(queryBox, text);
+
+    await findButton(/^Sun visor/);
+    expect(await api.listRequests('GET /parts')).toHaveLength(1);
   });
 
   it('sends the normalised query', async () => {
