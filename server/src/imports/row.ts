@@ -5,7 +5,7 @@ import type { Field } from './fields';
 
 const MAX_QUOTED_VALUE_LENGTH = 80;
 /** An empty cell, or what people and database exports write for "no value". */
-const EMPTY_TEXT = /^(?:[-–—]*|n\/a|null)$/i;
+const EMPTY_TEXT = /^(?:[-–—]*|n\/a|null|لا ?يوجد)$/i;
 
 /** XLSX and JSON numbers stay numbers, because as text "12.345" could be read two ways. */
 export type Cell = string | number;

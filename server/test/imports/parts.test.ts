@@ -75,6 +75,20 @@ describe('importing parts', () => {
     assert.deepEqual(listParts()[0].oeNumbers, ['90915-YZZE1']);
   });
 
+  it('reads "لا يوجد" as an empty cell', async () => {
+    const { importText, listParts } = await createImportFixture();
+
+    await importText('parts', 'sku,name,oe\nF-1,Filter,لا يوجد');
+
+    assert.deepEqual(listParts()[0].oeNumbers, []);
+  });
+
+  it('rejects a name that a spreadsheet saved as question marks', async () => {
+    const { importText } = await createImportFixture();
+
+    await assert.rejects(importText('parts', 'sku,name_ar\nF-1,???? ???'), /CSV UTF-8/);
+  });
+
   it('lists the headers that it ignored', async () => {
     const { importText } = await createImportFixture();
 

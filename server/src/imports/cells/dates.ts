@@ -25,6 +25,22 @@ const UNAMBIGUOUS_FORMATS = [
   'EEEE MMMM do yyyy',
 ];
 const FORMATS_BY_ORDER = { dmy: ['d M yyyy', 'd M yy'], mdy: ['M d yyyy', 'M d yy'] };
+/** Each month as date-fns spells it, with its other spellings. */
+const MONTH_ALIASES = Object.entries({
+  يناير: /كانون الثاني/,
+  فبراير: /شباط/,
+  مارس: /[اآ]ذار/,
+  أبريل: /[اإ]بريل|نيسان/,
+  مايو: /[اأ]يار/,
+  يونيو: /حزيران/,
+  يوليو: /تموز/,
+  أغسطس: /اغسطس|[اآ]ب/,
+  سبتمبر: /[اأ]يلول/,
+  أكتوبر: /اكتوبر|تشرين ال[اأ]ول/,
+  نوفمبر: /تشرين الثاني/,
+  ديسمبر: /كانون ال[اأ]ول/,
+  SEP: /SEPT\b/,
+});
 /** Arabic dates often end in م, for ميلادي. */
 const GREGORIAN_MARK = / ?م$/;
 const TIME_SUFFIX =
@@ -64,7 +80,11 @@ export function createTimestampParser(now: Date, dateOrder?: DateOrder): CellPar
 
 /** Returns the one day that `text` can mean in `formats`, as yyyy-MM-dd. */
 function parseDay(text: string, formats: string[]): string {
-  const spacedText = text
+  const standardText = MONTH_ALIASES.reduce(
+    (result, [month, alias]) => result.replace(alias, month),
+    text,
+  );
+  const spacedText = standardText
     .replace(GREGORIAN_MARK, '')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
     .replace(/[-/.,، ]+/g, ' ')
