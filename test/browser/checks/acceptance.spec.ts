@@ -81,6 +81,7 @@ test('5. With the permission denied, a chosen city sorts offers by distance', as
 test('6. Within 10 km and in stock only, no other offer remains', async ({ app }) => {
   await app.open('/', { city: RIYADH });
   await app.fillSearch('04465-33480');
+  await app.getControl('button', /^Front brake pad set/).waitFor();
 
   await app.pressButton('Filters');
   await app.getControl('radio', '10 km').click();
