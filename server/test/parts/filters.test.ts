@@ -3,9 +3,10 @@ import { describe, it } from 'node:test';
 
 import { filterOffers } from '@/core/offerFilters';
 import * as fc from 'fast-check';
+import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 
-import { buildOffer, createCatalogue, RIYADH } from '../search/catalogue';
+import { buildOffer, createCatalogue, importRows, RIYADH } from '../search/catalogue';
 
 const BRANCH_IDS = ['near', 'far', 'kuwait'];
 const CONDITIONS = ['new', 'used', 'refurbished'];
@@ -95,6 +96,29 @@ describe('offer filters', () => {
     });
   }
 
+  for (const filters of [
+    { maxDistanceKm: 1, ...RIYADH },
+    { maxPrice: 500, currency: 'AED' },
+  ]) {
+    it(`set isHiddenByFilters when no offer can pass ${JSON.stringify(filters)}`, async () => {
+      const { searchParts } = await createBatteryCatalogue();
+
+      const { items, isHiddenByFilters } = await searchParts('battery', filters);
+
+      assert.deepEqual([items, isHiddenByFilters], [[], true]);
+    });
+  }
+
+  it('find the first offer in a currency as soon as it is imported', async () => {
+    const { findSkus, dependencies } = await createBatteryCatalogue();
+    const filters = { maxPrice: 500, currency: 'AED' };
+    await findSkus('battery', filters);
+
+    await importRows(dependencies, 'offers', [buildOffer('P0', { currency: 'AED' })]);
+
+    assert.deepEqual(await findSkus('battery', filters), ['P0']);
+  });
+
   it('are rejected with status 422 when minPrice is above maxPrice', async () => {
     const { client } = await createCatalogue([]);
 
@@ -105,6 +129,7 @@ describe('offer filters', () => {
 
   it('select in SQL exactly the parts of which filterOffers keeps an offer', async () => {
     const { searchAllPages, findSkus } = await createRandomCatalogue();
+    const listAllParts = memoize((origin) => searchAllPages('battery', origin));
     const allFilters = fc.record({
       minPrice: fc.constantFrom(0, 10, 19.99),
       maxPrice: fc.constantFrom(19.99, 49.999, 120.5),
@@ -123,8 +148,7 @@ describe('offer filters', () => {
       fc.constantFrom({}, RIYADH),
       async (filters, origin) => {
         const { storeIds, conditions, ...parameters } = filters;
-        const allParts = await searchAllPages('battery', origin);
-        const expectedParts = allParts.filter(
+        const expectedParts = (await listAllParts(origin)).filter(
           (part) => filterOffers(part.offers, filters).length > 0,
         );
         assert.deepEqual(

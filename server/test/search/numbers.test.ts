@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
+import once from 'lodash/once';
+
 import { createCatalogue } from './catalogue';
 
 const PARTS = [
@@ -11,6 +13,8 @@ const PARTS = [
   { sku: 'UPC', name_en: 'Spark plug', barcode: '036000291452' },
   { sku: 'EAN', name_en: 'Wiper blade', barcode: '4006381333931' },
 ];
+
+const getCatalogue = once(() => createCatalogue(PARTS));
 
 describe('number search', () => {
   for (const [rule, mode, query, sku] of [
@@ -33,7 +37,7 @@ describe('number search', () => {
     ['among other words', 'name', 'فحمات 04465-33450', 'BP-1001'],
   ]) {
     it(`matches a number exactly in ${mode} mode ${rule}`, async () => {
-      const { searchParts } = await createCatalogue(PARTS);
+      const { searchParts } = await getCatalogue();
 
       const { items } = await searchParts(query, { mode });
 
@@ -45,7 +49,7 @@ describe('number search', () => {
   }
 
   it('shows the one of several OE numbers that matched, as the catalogue spells it', async () => {
-    const { searchParts } = await createCatalogue(PARTS);
+    const { searchParts } = await getCatalogue();
 
     const { items } = await searchParts('0446506090', { mode: 'oe' });
 
@@ -75,7 +79,7 @@ describe('number search', () => {
 
   for (const mode of ['oe', 'name']) {
     it(`lists a part once when several numbers have the prefix in ${mode} mode`, async () => {
-      const { findSkus } = await createCatalogue(PARTS);
+      const { findSkus } = await getCatalogue();
 
       assert.deepEqual(await findSkus('04465', { mode }), ['BP-1001']);
     });
@@ -94,21 +98,21 @@ describe('number search', () => {
   });
 
   it('does not match the start of a barcode', async () => {
-    const { findSkus } = await createCatalogue(PARTS);
+    const { findSkus } = await getCatalogue();
 
     assert.deepEqual(await findSkus('400638133393', { mode: 'barcode' }), []);
   });
 
   for (const query of ['OE:04465-33450', 'رقم04465-33450']) {
     it(`finds the number that is joined to a label in "${query}"`, async () => {
-      const { findSkus } = await createCatalogue(PARTS);
+      const { findSkus } = await getCatalogue();
 
       assert.deepEqual(await findSkus(query), ['BP-1001']);
     });
   }
 
   it('names the words around a number that its part lacks', async () => {
-    const { searchParts } = await createCatalogue(PARTS);
+    const { searchParts } = await getCatalogue();
 
     assert.deepEqual((await searchParts('ceramic pads 04465-33450')).omittedWords, ['ceramic']);
   });
@@ -135,7 +139,7 @@ describe('suggestedMode', () => {
     ['oe', '99999-99999', undefined],
   ]) {
     it(`is ${expectedMode} for "${query}" in ${mode} mode`, async () => {
-      const { searchParts } = await createCatalogue(PARTS);
+      const { searchParts } = await getCatalogue();
 
       assert.equal((await searchParts(query, { mode })).suggestedMode, expectedMode);
     });

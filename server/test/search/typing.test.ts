@@ -1,12 +1,16 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
+import once from 'lodash/once';
+
 import { createCatalogue } from './catalogue';
 
 const PADS = 'Front brake pads, Camry 2018';
 const OIL_FILTER = 'فلتر زيت النترا';
 const BATTERY = 'Varta battery';
 const NAMES = ['فلتر هواء جيب', PADS, OIL_FILTER, BATTERY];
+
+const getCatalogue = once(() => createCatalogue(NAMES));
 
 describe('completion', () => {
   for (const [query, name] of [
@@ -17,7 +21,7 @@ describe('completion', () => {
     ['var', BATTERY],
   ]) {
     it(`completes the last word of "${query}"`, async () => {
-      const { findNames } = await createCatalogue(NAMES);
+      const { findNames } = await getCatalogue();
 
       assert.deepEqual(await findNames(query), [name]);
     });
@@ -30,7 +34,7 @@ describe('completion', () => {
   });
 
   it('does not report a completion as a correction', async () => {
-    const { searchParts } = await createCatalogue(NAMES);
+    const { searchParts } = await getCatalogue();
 
     assert.equal((await searchParts('oil filte')).correctedQuery, undefined);
   });
@@ -56,7 +60,7 @@ describe('correction', () => {
     ['one word, and restores the spelling of the rest', 'فخمات اماميه', 'فحمات أمامية', PADS],
   ]) {
     it(`corrects ${mistake}`, async () => {
-      const { searchParts } = await createCatalogue(NAMES);
+      const { searchParts } = await getCatalogue();
 
       const { correctedQuery, items } = await searchParts(query);
 
@@ -84,7 +88,7 @@ describe('omission', () => {
     ['بدو فحمات', ['بدو']],
   ]) {
     it(`names what it leaves out of "${query}"`, async () => {
-      const { searchParts } = await createCatalogue(NAMES);
+      const { searchParts } = await getCatalogue();
 
       assert.deepEqual((await searchParts(query)).omittedWords, omittedWords);
     });
@@ -97,7 +101,7 @@ describe('omission', () => {
     'كم سعر فحمات لسيارتي',
   ]) {
     it(`neither corrects nor reports the function words of "${query}"`, async () => {
-      const { searchParts } = await createCatalogue(NAMES);
+      const { searchParts } = await getCatalogue();
 
       const { items, correctedQuery, omittedWords } = await searchParts(query);
 
@@ -113,7 +117,7 @@ describe('omission', () => {
 
   for (const query of ['camry radiator', 'purple front', 'purple 2018']) {
     it(`finds nothing rather than unrelated parts for "${query}"`, async () => {
-      const { findNames } = await createCatalogue(NAMES);
+      const { findNames } = await getCatalogue();
 
       assert.deepEqual(await findNames(query), []);
     });
