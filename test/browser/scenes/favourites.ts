@@ -1,4 +1,4 @@
-import { goOffline, localize, openAsDriver, pressTranslated, waitForTranslated } from './steps';
+import { goOffline, localizeText, openAsDriver, pressTranslated, waitForTranslated } from './steps';
 import { createFavourite } from '../../../src/core/favourites';
 import { BRAKE_PADS_ID, CAMRY, LONG_NAME_PART_ID } from '../../api/fixtures';
 
@@ -30,7 +30,7 @@ export const FAVOURITE_SCENES = {
   'favourites-empty': (app) => app.open('/favourites'),
   async 'favourites-undo'(app) {
     await openFavourites(app);
-    const name = localize(app, 'Oil filter', 'فلتر زيت');
+    const name = localizeText(app, 'Oil filter', 'فلتر زيت');
     await pressTranslated(app, 'favourites.remove', { name });
   },
   async 'favourites-offline'(app) {

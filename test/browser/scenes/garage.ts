@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import {
   createFaultScene,
   goOffline,
-  localize,
+  localizeText,
   openAsDriver,
   pressTranslated,
   waitForTranslated,
@@ -11,14 +11,14 @@ import {
 import { CAMRY, PATROL, UNDECODABLE_TOYOTA_VIN } from '../../api/fixtures';
 
 async function openWithVehicles(app, url = '/garage') {
-  const longNickname = localize(
+  const longNickname = localizeText(
     app,
     'The workshop’s old pickup that we use for deliveries',
     'ونيت الورشة القديم الذي نستخدمه في توصيل الطلبات',
   );
   const guest = await app.api.createGuest([
-    { ...CAMRY, nickname: localize(app, 'Daily driver', 'سيارة الدوام') },
-    { ...PATROL, nickname: localize(app, 'Family car', 'سيارة العائلة') },
+    { ...CAMRY, nickname: localizeText(app, 'Daily driver', 'سيارة الدوام') },
+    { ...PATROL, nickname: localizeText(app, 'Family car', 'سيارة العائلة') },
     { ...CAMRY, vin: 'MR0EX32G0F0094471', model: 'Hilux', year: 2015, nickname: longNickname },
   ]);
   await openAsDriver(app, url, { guest });

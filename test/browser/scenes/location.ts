@@ -1,6 +1,6 @@
 import {
   createFaultScene,
-  localize,
+  localizeText,
   openAsDriver,
   pressTranslated,
   waitForTranslated,
@@ -28,11 +28,11 @@ export const LOCATION_SCENES = {
   },
   async 'location-search'(app) {
     await app.open('/location');
-    await app.fillSearch(localize(app, 'ma', 'الم'));
+    await app.fillSearch(localizeText(app, 'ma', 'الم'));
   },
   async 'location-no-city'(app) {
     await app.open('/location');
-    await app.fillSearch(localize(app, 'Atlantis', 'أطلانتس'));
+    await app.fillSearch(localizeText(app, 'Atlantis', 'أطلانتس'));
     await waitForTranslated(app, 'location.noCity');
   },
   'location-denied': createPermissionScene('denied'),

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 
-import { goOffline, localize, openAsDriver, pressTranslated, waitForTranslated } from './steps';
+import { goOffline, localizeText, openAsDriver, pressTranslated, waitForTranslated } from './steps';
 import { CAMRY } from '../../api/fixtures';
 
 const KHARJ = { nameEn: 'Al Kharj', nameAr: 'الخرج', countryCode: 'SA', lat: 24.155, lng: 47.335 };
@@ -15,13 +15,17 @@ async function takePhoto(app) {
 
 export async function fillQuoteForm(app, guest) {
   guest ??= await app.api.createGuest([CAMRY]);
-  const contactName = localize(app, 'Al Noor Workshop', 'ورشة النور');
+  const contactName = localizeText(app, 'Al Noor Workshop', 'ورشة النور');
   await guest.client.patch('/sessions/me', { contactName, contactPhone: '+966500000000' });
   await openAsDriver(app, '/quotes', { guest, phone: { cameraPermission: 'granted' } });
   await pressTranslated(app, 'quotes.new');
   await app.fillField(
     app.t('quotes.form.description'),
-    localize(app, 'Right headlight, LED. Used is fine.', 'شمعة أمامية يمين، ولا مانع من المستعمل.'),
+    localizeText(
+      app,
+      'Right headlight, LED. Used is fine.',
+      'شمعة أمامية يمين، ولا مانع من المستعمل.',
+    ),
   );
   await takePhoto(app);
   await takePhoto(app);

@@ -6,7 +6,7 @@ import { fillQuoteForm } from './quoteForm';
 import {
   createFaultScene,
   goOffline,
-  localize,
+  localizeText,
   openAsDriver,
   pressTranslated,
   waitForTranslated,
@@ -23,15 +23,17 @@ async function uploadIllustration(guest, name) {
 
 async function createQuotes(app) {
   const guest = await app.api.createGuest([CAMRY, PATROL]);
-  const closed = await guest.createQuote({ description: localize(app, 'Wiper blades', 'مساحات') });
+  const closed = await guest.createQuote({
+    description: localizeText(app, 'Wiper blades', 'مساحات'),
+  });
   await guest.client.post(`/quotes/${closed.id}/close`);
   const sent = await guest.createQuote({
-    description: localize(app, 'Radiator with cap', 'رديتر مع الغطاء'),
+    description: localizeText(app, 'Radiator with cap', 'رديتر مع الغطاء'),
     vehicleId: guest.vehicles[1].id,
     photoKeys: [await uploadIllustration(guest, 'radiator')],
   });
   const answered = await guest.createQuote({
-    description: localize(
+    description: localizeText(
       app,
       'Left headlight, LED. The lens is cracked.',
       'شمعة أمامية يسار، العدسة مكسورة.',
@@ -44,7 +46,7 @@ async function createQuotes(app) {
       await uploadIllustration(guest, 'headlight'),
     ],
   });
-  const note = localize(
+  const note = localizeText(
     app,
     'Original, from a 2019 car. 30-day warranty.',
     'أصلية من سيارة 2019، مع ضمان 30 يومًا.',

@@ -1,6 +1,6 @@
 import {
   goOffline,
-  localize,
+  localizeText,
   openAsDriver,
   pressTranslated,
   waitForFault,
@@ -14,13 +14,13 @@ async function searchAsDriver(app, text, { mode = 'name', ...options } = {}) {
 }
 
 async function searchBrakes(app) {
-  await searchAsDriver(app, localize(app, 'brake', 'فرامل'));
+  await searchAsDriver(app, localizeText(app, 'brake', 'فرامل'));
   await waitForTranslated(app, 'parts.confirmed');
 }
 
 function createSearchScene(texts, expectedKey, options) {
   return async (app) => {
-    await searchAsDriver(app, localize(app, texts[0], texts.at(-1)), options);
+    await searchAsDriver(app, localizeText(app, texts[0], texts.at(-1)), options);
     await waitForTranslated(app, expectedKey);
   };
 }
@@ -28,7 +28,7 @@ function createSearchScene(texts, expectedKey, options) {
 function createFailedSearchScene(mode) {
   return async (app) => {
     await app.api.addFault(mode, 'GET /parts');
-    await searchAsDriver(app, localize(app, 'brake', 'فرامل'));
+    await searchAsDriver(app, localizeText(app, 'brake', 'فرامل'));
     await waitForFault(app, mode);
   };
 }
@@ -54,9 +54,9 @@ export const SEARCH_SCENES = {
   async 'search-recent'(app) {
     const at = new Date().toISOString();
     const history = [
-      { query: localize(app, 'front brake pads', 'فحمات أمامية'), mode: 'name', at },
+      { query: localizeText(app, 'front brake pads', 'فحمات أمامية'), mode: 'name', at },
       { query: '90915-YZZN1', mode: 'oe', at },
-      { query: localize(app, 'spark plugs', 'بواجي'), mode: 'name', at },
+      { query: localizeText(app, 'spark plugs', 'بواجي'), mode: 'name', at },
     ];
     await openAsDriver(app, '/', { storage: { 'device.searchHistory': history } });
   },

@@ -1,10 +1,10 @@
-import { goOffline, localize, openAsDriver, pressTranslated, waitForTranslated } from './steps';
+import { goOffline, localizeText, openAsDriver, pressTranslated, waitForTranslated } from './steps';
 
 async function saveContact(app, phone = '0500000000', email = '') {
   await openAsDriver(app, '/settings');
   await app.fillField(
     app.t('settings.contact.name'),
-    localize(app, 'Al Noor Workshop', 'ورشة النور'),
+    localizeText(app, 'Al Noor Workshop', 'ورشة النور'),
   );
   await app.fillField(app.t('settings.contact.phone'), phone);
   await app.fillField(app.t('settings.contact.email'), email);

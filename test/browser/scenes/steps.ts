@@ -2,7 +2,7 @@ import { CAMRY, RIYADH } from '../../api/fixtures';
 import { waitUntilSettled } from '../support/settle';
 
 /** Returns the text that a user of the app's language would type. */
-export function localize(app, en, ar) {
+export function localizeText(app, en, ar) {
   return { en, ar }[app.language];
 }
 

@@ -21,3 +21,7 @@ export async function openAllOffers(options) {
   await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(6));
   return app;
 }
+
+export function listBranchNames() {
+  return screen.getAllByRole('checkbox').map((box) => box.props.accessibilityLabel.split(', ')[1]);
+}

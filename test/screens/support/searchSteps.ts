@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField } from './gestures';
+import { fillField, pressControl } from './gestures';
+import { launchApp } from './launchApp';
 
 export const BRAKE_PADS_ROW = /^Front brake pad set, Toyota/;
 
@@ -14,4 +15,11 @@ export function findButton(name) {
 
 export function findHeading(name) {
   return screen.findByRole('heading', { name });
+}
+
+export async function searchInMode(modeName, text) {
+  const app = await launchApp();
+  await pressControl('radio', modeName);
+  await typeQuery(text);
+  return app;
 }
