@@ -20,8 +20,16 @@ function createCacheFile(directoryName) {
 }
 
 async function importImage(size = { width: 800, height: 600 }) {
-  const image = { ...size, saveAsync: jest.fn(async () => createCacheFile('ImageManipulator')) };
-  const context = { renderAsync: async () => image, resize: jest.fn().mockReturnThis() };
+  const image = {
+    ...size,
+    release: jest.fn(),
+    saveAsync: jest.fn(async () => createCacheFile('ImageManipulator')),
+  };
+  const context = {
+    renderAsync: async () => image,
+    resize: jest.fn().mockReturnThis(),
+    release: jest.fn(),
+  };
   ImageManipulator.manipulate.mockReturnValue(context);
   const fileName = await photos.importPhoto('file:///source.heic');
   return { image, context, fileName, file: new File(photos.getPhotoUri(fileName)) };
@@ -47,6 +55,13 @@ describe('importPhoto', () => {
     const { image } = await importImage();
 
     expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+  });
+
+  it('releases the native bitmaps', async () => {
+    const { context, image } = await importImage();
+
+    expect(context.release).toHaveBeenCalled();
+    expect(image.release).toHaveBeenCalled();
   });
 
   it('keeps the photo outside the cache directory', async () => {

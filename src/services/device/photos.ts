@@ -1,7 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageManipulatorContext,
+  type ImageRef,
+} from 'expo-image-manipulator';
 
 import { PHOTO_LONG_EDGE_PX } from '@/core/schemas/quotes';
 
@@ -27,11 +32,11 @@ function deleteIfPresent(entry: File | Directory): void {
 }
 
 /** Rendering applies the EXIF orientation, so the size is read from the rendered image. */
-async function renderScaledImage(sourceUri: string): Promise<ImageRef> {
-  const context = ImageManipulator.manipulate(sourceUri);
+async function renderScaledImage(context: ImageManipulatorContext): Promise<ImageRef> {
   const image = await context.renderAsync();
   if (Math.max(image.width, image.height) <= PHOTO_LONG_EDGE_PX) return image;
   const longEdge = image.width >= image.height ? 'width' : 'height';
+  image.release();
   return context.resize({ [longEdge]: PHOTO_LONG_EDGE_PX }).renderAsync();
 }
 
@@ -39,8 +44,12 @@ export const photos: PhotoService = {
   pickFromGallery,
 
   async importPhoto(sourceUri) {
-    const image = await renderScaledImage(sourceUri);
-    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    // Without release(), each full-size bitmap stays in memory until a garbage collection.
+    const context = ImageManipulator.manipulate(sourceUri);
+    const image = await renderScaledImage(context).finally(() => context.release());
+    const jpeg = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .finally(() => image.release());
     const fileName = `${randomUUID()}.jpg`;
     getPhotoDirectory().create({ idempotent: true });
     await new File(jpeg.uri).move(getPhotoFile(fileName));
