@@ -9,6 +9,7 @@ import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Category } from '@/core/schemas/parts';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { useLanguage } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { getDirection } from '@/services/language';
@@ -40,6 +41,7 @@ export function ImageViewer(props: ImageViewerProps): ReactNode {
   const total = sources.length;
   const formatPosition = (imageIndex: number): string =>
     t('common.images.position', { position: imageIndex + 1, total });
+  useCloseOnBlur(onClose);
 
   return (
     <Modal aria-label={title} animationType="fade" onRequestClose={onClose}>

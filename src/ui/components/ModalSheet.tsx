@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { useRegisterOpenSheet } from '@/providers/OpenSheetsProvider';
 
 import { SPACING } from '../tokens';
@@ -39,10 +40,14 @@ export function ModalSheet(props: ModalSheetProps): ReactNode {
   const sheetRef = useRef<BottomSheetModal>(null);
   const isTall = Boolean(toolbar ?? footer);
   useRegisterOpenSheet();
+  useCloseOnBlur(onClose);
 
   useEffect(() => {
+    const sheet = sheetRef.current;
     Keyboard.dismiss();
-    sheetRef.current?.present();
+    sheet?.present();
+    // The library's own closing on unmount can be interrupted, which leaves the sheet on screen.
+    return () => sheet?.dismiss();
   }, []);
 
   useEffect(() => {
@@ -52,6 +57,11 @@ export function ModalSheet(props: ModalSheetProps): ReactNode {
     });
     return () => subscription.remove();
   }, [onClose]);
+
+  function handleDismiss(): void {
+    // onDismiss also follows an unmount, by which time onClose could close another sheet.
+    if (sheetRef.current) onClose();
+  }
 
   const header = (
     <Column gap="sm" style={[CONTENT_COLUMN_STYLE, styles.header]}>
@@ -79,7 +89,7 @@ export function ModalSheet(props: ModalSheetProps): ReactNode {
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
     >
       <InputComponentContext value={BottomSheetTextInput}>
         {isTall && header}

@@ -14,7 +14,12 @@ export function HeaderLayout(props: AppHeaderProps & { children: ReactNode }): R
   const { children, ...headerProps } = props;
   return (
     // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={useStyles().layout}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The content already ends above the bottom inset, which the keyboard covers.
+      keyboardVerticalOffset={-useSafeAreaInsets().bottom}
+      style={useStyles().layout}
+    >
       <AppHeader {...headerProps} />
       {children}
     </KeyboardAvoidingView>

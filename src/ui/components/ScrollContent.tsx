@@ -1,11 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../theme';
 import { SPACING } from '../tokens';
 import { CONTENT_COLUMN_STYLE } from './contentColumn';
-import { Column } from './Flex';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 type Refresh = () => Promise<unknown>;
 type SharedScrollProps = Pick<
@@ -41,13 +41,22 @@ export function useScrollProps(onRefresh?: Refresh): SharedScrollProps {
 interface ScrollContentProps {
   children: ReactNode;
   onRefresh?: Refresh;
-  ref?: Ref<ScrollView>;
+  ref?: RefObject<ScrollView | null>;
 }
 
 export function ScrollContent({ children, onRefresh, ref }: ScrollContentProps): ReactNode {
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollRef = ref ?? defaultRef;
+  const contentRef = useRef<View>(null);
   return (
-    <ScrollView ref={ref} {...useScrollProps(onRefresh)}>
-      <Column gap="md">{children}</Column>
+    <ScrollView
+      ref={scrollRef}
+      {...useScrollProps(onRefresh)}
+      {...useFocusedInputScroll(scrollRef, contentRef)}
+    >
+      <View ref={contentRef} style={{ gap: SPACING.md }}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

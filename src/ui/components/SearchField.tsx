@@ -27,7 +27,7 @@ export function SearchField({ suffix, ...rest }: SearchFieldProps): ReactNode {
       returnKeyType="search"
       prefix={<Icon icon={Search} color="textMuted" />}
       suffix={
-        <Row gap="none" style={styles.buttons}>
+        <Row style={styles.buttons}>
           {rest.value !== '' && (
             <IconButton
               icon={X}

@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useIsRtl } from '@/providers/LanguageProvider';
 
@@ -32,6 +32,12 @@ const COMPACT_PROPS: NativeTextProps = {
   maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
 };
 
+/** Allows more lines for larger text, so that as many words are shown. One line stays one line. */
+function scaleLineCount(lineCount: number | undefined): number | undefined {
+  if (lineCount === undefined || lineCount === 1) return lineCount;
+  return Math.ceil(lineCount * Math.max(1, PixelRatio.getFontScale()));
+}
+
 export function Text(props: TextProps): ReactNode {
   const {
     variant = 'body',
@@ -40,6 +46,7 @@ export function Text(props: TextProps): ReactNode {
     script,
     isCentered,
     isCompact,
+    numberOfLines,
     ...rest
   } = props;
   const colors = useColors();
@@ -49,12 +56,16 @@ export function Text(props: TextProps): ReactNode {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      numberOfLines={scaleLineCount(numberOfLines)}
       {...(isCompact && COMPACT_PROPS)}
       {...rest}
       style={[
         getTypeStyle(variant, script ?? getScript(plainText, isRtl), weight),
         { flexShrink: 1, color: colors[color], writingDirection: isRtl ? 'rtl' : 'ltr' },
         isCentered && { textAlign: 'center' },
+        // adjustsFontSizeToFit does not scale a line height. If rounding leaves the frame shorter
+        // than the line, no font size fits and the text shrinks to 4 pt.
+        isCompact && { lineHeight: undefined },
         rest.style,
       ]}
     />

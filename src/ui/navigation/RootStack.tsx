@@ -3,8 +3,11 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNavigationRestore } from '@/hooks/useLanguageSwitch';
 import { usePositionRefresh } from '@/hooks/usePositionRefresh';
 import { useSentDraftRemoval } from '@/hooks/useQuoteDrafts';
@@ -17,6 +20,8 @@ import { useColors } from '../theme';
 
 /** Runs the effects that last as long as the app, without re-rendering the navigator. */
 function AppEffects(): null {
+  const { t } = useTranslation();
+  useAnnouncement(useIsOnline() ? null : t('common.offline'));
   useNavigationRestore();
   useSessionLanguageSync();
   useSessionNotices();

@@ -6,7 +6,7 @@ import type {
 } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View, type ViewProps } from 'react-native';
 
 import { useUnreadQuoteIds } from '@/hooks/useUnreadQuotes';
 import { joinSpokenParts } from '@/i18n/text';
@@ -16,6 +16,10 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme';
 import { RADII, SIZES, SPACING } from '../tokens';
+
+/** iOS has no trait for the roles tablist and tab. VoiceOver names the tabs of a tabbar. */
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 /** The library's MaterialTopTabBarProps resolves to `any`. */
 export interface TopTabBarProps {
@@ -31,7 +35,7 @@ export function TopTabBar({ state, descriptors, navigation }: TopTabBarProps): R
 
   return (
     <View style={styles.bar}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} collapsable={false} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const title = descriptors[route.key]?.options.title;
           const isSelected = index === state.index;
