@@ -26,6 +26,12 @@ function indexByName<Entry extends NamedEntry>(entries: Entry[]): Map<string, En
   return new Map(entries.flatMap((entry) => listNameKeys(entry).map((key) => [key, entry])));
 }
 
+/** A model is often written with its make, as in "Toyota Camry". */
+function removeMakePrefix(modelKey: string, make: VehicleMake): string {
+  const prefixes = listNameKeys(make).filter((makeKey) => modelKey.startsWith(makeKey));
+  return modelKey.slice(Math.max(0, ...prefixes.map((prefix) => prefix.length)));
+}
+
 /** Resolves make and model names, in any listed spelling, against `makes`. */
 export function createVehicleResolver(makes: VehicleMake[]): VehicleResolver {
   const makesByName = indexByName(makes);
@@ -37,7 +43,10 @@ export function createVehicleResolver(makes: VehicleMake[]): VehicleResolver {
 
   function findModel(makeName: string, modelName: string): VehicleModel | undefined {
     const make = findMake(makeName);
-    return make && modelsByMake.get(make)?.get(normalizeKey(modelName));
+    const models = make && modelsByMake.get(make);
+    if (!models) return undefined;
+    const key = normalizeKey(modelName);
+    return models.get(key) ?? models.get(removeMakePrefix(key, make));
   }
 
   return {

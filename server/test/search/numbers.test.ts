@@ -103,7 +103,7 @@ describe('number search', () => {
     assert.deepEqual(await findSkus('400638133393', { mode: 'barcode' }), []);
   });
 
-  for (const query of ['OE:04465-33450', 'رقم04465-33450']) {
+  for (const query of ['OE:04465-33450', 'OE04465-33450', 'رقم04465-33450']) {
     it(`finds the number that is joined to a label in "${query}"`, async () => {
       const { findSkus } = await getCatalogue();
 

@@ -15,7 +15,7 @@ const MIN_NUMBER_LENGTH = 5;
 /** Consecutive words with a digit, as in "04465 33450". */
 const SPACED_NUMBER = /[^\s\d]*\d\S*( [^\s\d]*\d\S*)+/g;
 /** Ends a label that has no space before its number, as in "OE:04465-33450". */
-const LABEL_SEPARATOR = /[ :#\p{Script=Arabic}]+/u;
+const LABEL_SEPARATOR = /[ :#\p{Script=Arabic}]+|\boem?(?=\d)/u;
 
 interface ExactNumber {
   tier: NumberTier;
