@@ -56,7 +56,7 @@ export const OfferRow = memo(function OfferRow(props: OfferRowProps): ReactNode 
       </Row>
       <Row isWrapping>
         <BranchButtons store={offer.store} branch={offer.branch} />
-        <Row gap="none" style={styles.iconButtons}>
+        <Row style={styles.iconButtons}>
           <IconButton
             icon={Star}
             isFilled={isSaved}
