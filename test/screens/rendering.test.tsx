@@ -1,4 +1,4 @@
-import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { fireEventAsync, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 
 import * as offerHeadingModule from '@/ui/offers/OfferHeading';
 import * as partRowModule from '@/ui/parts/PartRow';
@@ -31,6 +31,21 @@ it('ticking an offer re-renders only its row', async () => {
   await pressControl('checkbox', /Al Malaz/);
 
   expect(headingSpy.mock.calls.map(([{ offer }]) => offer.branch.name)).toEqual(['Al Malaz']);
+});
+
+it('a long search restarts from its first 60 results', async () => {
+  const app = await launchApp();
+  await typeQuery('front');
+  for (const resultCount of [/20\+/, /40\+/, /60\+/]) {
+    await fireEventAsync(await screen.findByText(resultCount), 'endReached');
+  }
+  await screen.findByText(/80\+/);
+  await app.goOffline();
+  await app.restart();
+
+  await typeQuery('front');
+
+  expect(await screen.findByText(/60\+/)).toBeOnTheScreen();
 });
 
 describe.each([

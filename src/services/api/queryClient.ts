@@ -1,4 +1,5 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import has from 'lodash/has';
 import noop from 'lodash/noop';
 
 import type { ApiError } from './apiError';
@@ -6,12 +7,26 @@ import type { DeviceStore } from '../storage/deviceStore';
 import { writeCachedResponse, type CachePolicy } from '../storage/responseCache';
 
 const STALE_TIME_MS = 30_000;
+/** A query that starts from a saved copy validates each of its pages and fetches each again. */
+const MAX_SAVED_PAGE_COUNT = 3;
 
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
     queryMeta: { cachePolicy?: CachePolicy };
   }
+}
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return has(data, 'pageParams');
+}
+
+function limitPageCount(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return {
+    pages: data.pages.slice(0, MAX_SAVED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_SAVED_PAGE_COUNT),
+  };
 }
 
 /** Creates a client that saves the data of each query with a `cachePolicy` on the device. */
@@ -34,7 +49,7 @@ export function createQueryClient(store: DeviceStore): QueryClient {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
     const { meta, queryHash, state } = event.query;
     if (!meta?.cachePolicy) return;
-    const response = { data: state.data, savedAt: state.dataUpdatedAt };
+    const response = { data: limitPageCount(state.data), savedAt: state.dataUpdatedAt };
     // The server has this data, so a failed write loses only its offline copy.
     writeCachedResponse(store, meta.cachePolicy, queryHash, response).catch(noop);
   });
