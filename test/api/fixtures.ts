@@ -39,7 +39,7 @@ export const LONG_NAME_PART_ID = 'FX-LONG';
 export const PART_WITHOUT_OFFERS_ID = 'FX-NONE';
 export const PART_WITH_500_OFFERS_ID = 'FX-500';
 
-export function buildPartRow(fields) {
+export function buildPartRow(fields: { sku: string }) {
   return {
     part_id: fields.sku,
     name_en: '',
@@ -64,7 +64,7 @@ export function buildOfferRow({ stockAgeHours = 1, ...fields }) {
 }
 
 /** These branches lie near Abha, out of reach of the demo market's cities. */
-export function buildBranchRow(index) {
+export function buildBranchRow(index: number) {
   return {
     store_id: 'long-name',
     store_name: 'The United Southern Highlands Genuine and Aftermarket Spare Parts Trading Company',
