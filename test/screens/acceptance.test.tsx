@@ -201,5 +201,5 @@ describe('11. After the session data is deleted', () => {
 it('12. Stock that was confirmed 30 h ago may be outdated', async () => {
   await launchApp({ url: `/parts/${SUN_VISOR_ID}` });
 
-  expect(await screen.findByText('stock confirmed 30 h ago, may be outdated')).toBeOnTheScreen();
+  expect(await screen.findByText('confirmed 30 h ago, may be outdated')).toBeOnTheScreen();
 });

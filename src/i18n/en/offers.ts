@@ -20,7 +20,7 @@ export const offers = {
   mayBeOutdated: 'May be outdated',
   stock: {
     current: 'stock confirmed {{age}}',
-    outdated: 'stock confirmed {{age}}, may be outdated',
+    outdated: 'confirmed {{age}}, may be outdated',
     unconfirmed: 'stock not confirmed',
   },
   fields: {

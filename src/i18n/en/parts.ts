@@ -15,9 +15,9 @@ export const parts = {
     catalog: 'By the catalogue',
   },
   notConfirmedFor: 'Not confirmed for your {{vehicle}}',
-  notConfirmedReason: 'It may still fit, but no supplier or catalogue says so.',
+  notConfirmedReason: 'It may fit, but no supplier or catalogue says so.',
   checkWithStore:
-    'Check the part number and your car’s specifications with the store before you buy or fit it.',
+    'Check the part number and your car’s specifications with the store before buying or fitting.',
   categories: {
     brakes: 'Brakes',
     filters: 'Filters',

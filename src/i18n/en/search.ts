@@ -46,19 +46,19 @@ export const search = {
   },
   otherMode: {
     name: {
-      message: 'It does match the name of a part.',
+      message: 'But there is a part with this name.',
       action: 'Search by name',
     },
     oe: {
-      message: 'It does match an OE number.',
+      message: 'But there is a part with this OE number.',
       action: 'Search by OE number',
     },
     sku: {
-      message: 'It does match a SKU.',
+      message: 'But there is a part with this SKU.',
       action: 'Search by SKU',
     },
     barcode: {
-      message: 'It does match a barcode.',
+      message: 'But there is a part with this barcode.',
       action: 'Search by barcode',
     },
   },

@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { categorySchema } from '@/core/schemas/parts';
 import { useSearchController } from '@/providers/SearchProvider';
@@ -40,7 +40,9 @@ export function CategoryTiles(): ReactNode {
                 changeInput({ text: '', category });
               }}
             >
-              <CategoryIllustration category={category} size={52} />
+              <View style={styles.picture}>
+                <CategoryIllustration category={category} size={52} />
+              </View>
               <Text variant="caption" weight="semibold" isCentered>
                 {t(`parts.categories.${category}`)}
               </Text>
@@ -58,10 +60,19 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     alignSelf: 'stretch',
     gap: SPACING.xs,
-    paddingVertical: SPACING.sm,
+    paddingBottom: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADII.card,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  picture: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    margin: SPACING.xs,
+    marginBottom: 0,
+    padding: SPACING.xs,
+    borderRadius: RADII.button,
+    backgroundColor: colors.imageSurface,
   },
 }));

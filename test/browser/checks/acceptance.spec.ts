@@ -196,5 +196,5 @@ test.describe('11. After the session data is deleted', () => {
 test('12. Stock that was confirmed 30 h ago may be outdated', async ({ app }) => {
   await app.open(`/parts/${SUN_VISOR_ID}`);
 
-  await expect(app.getText('stock confirmed 30 h ago, may be outdated')).toBeVisible();
+  await expect(app.getText('confirmed 30 h ago, may be outdated')).toBeVisible();
 });
