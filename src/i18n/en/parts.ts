@@ -17,7 +17,7 @@ export const parts = {
   notConfirmedFor: 'Not confirmed for your {{vehicle}}',
   notConfirmedReason: 'It may fit, but no supplier or catalogue says so.',
   checkWithStore:
-    'Check the part number and your car’s specifications with the store before buying or fitting.',
+    'Before buying or fitting, check the part number and your car’s specifications with the store.',
   categories: {
     brakes: 'Brakes',
     filters: 'Filters',

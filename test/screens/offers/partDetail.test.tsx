@@ -23,7 +23,7 @@ describe('the part', () => {
       /04465-33480/,
       /BP-TY-0418/,
       /2001234567893/,
-      /^Check the part number/,
+      /check the part number/,
     ];
 
     expect(texts.filter((text) => !screen.queryByText(text))).toEqual([]);
