@@ -34,7 +34,7 @@ export default function NewQuoteRoute(): ReactNode {
     if (!isDescriptionValid) return scrollRef.current?.scrollTo({ y: 0 });
     if (!submission.isValid) return scrollRef.current?.scrollToEnd();
     Keyboard.dismiss();
-    // A prefilled draft has not been stored yet.
+    // Stores a prefilled draft that was never edited, without clearing `failure`.
     changeDraft({ failure: draft.failure });
     submission.sendDraft();
   }

@@ -1,4 +1,5 @@
 import type { Condition } from '@/core/schemas/common';
+import { HOUR_MS } from '@/core/time';
 
 import type { DemoPart } from './parts';
 import { createRandom, type Random } from './random';
@@ -10,7 +11,6 @@ import {
   type ImportRow,
 } from './tables';
 
-const HOUR_MS = 60 * 60 * 1000;
 /** The probability that a given branch offers a given part. */
 const OFFER_PROBABILITY = 0.22;
 const PRICE_FACTOR_BY_CONDITION: Record<Condition, number> = {

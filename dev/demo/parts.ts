@@ -3,6 +3,7 @@ import times from 'lodash/times';
 import uniq from 'lodash/uniq';
 
 import type { VehicleNames } from '@/core/schemas/vehicles';
+import { DAY_MS } from '@/core/time';
 import type { VehicleResolver } from '@/core/vehicleResolver';
 
 import { listImageUrls } from './images';
@@ -24,7 +25,6 @@ const IMAGE_COUNTS = [0, 1, 1, 1, 1, 1, 1, 1, 2, 2, 2, 3];
 const OE_NUMBER_COUNTS = [1, 1, 1, 1, 1, 2, 2, 3];
 /** After Arabic text, two numbers that a dash joins are displayed in reverse order. */
 const YEAR_SEPARATORS = { en: '–', ar: ' إلى ' };
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface DemoPart {
   sku: string;

@@ -1,4 +1,6 @@
-const STOCK_MAX_AGE_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from './time';
+
+const STOCK_MAX_AGE_MS = DAY_MS;
 
 type StockStatus = 'current' | 'outdated' | 'unconfirmed';
 

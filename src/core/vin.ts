@@ -3,6 +3,7 @@ import { normalizePartNumber } from './partNumber';
 export const VIN_LENGTH = 17;
 export const VIN_FORMAT = /^[A-HJ-NPR-Z0-9]{17}$/;
 
+const SERIAL_NUMBER_LENGTH = 6;
 const PATTERN_POSITION = /\[[^\]]+\]|./g;
 const PATTERN_FORMAT = /^([A-Z0-9*?]|\[([A-Z0-9](-[A-Z0-9])?)+\]){1,17}$/;
 
@@ -16,9 +17,9 @@ export function normalizeVin(vin: string): string {
   return normalizePartNumber(vin);
 }
 
-/** Returns the serial number at the end of `vin`, by which the Garage tells vehicles apart. */
-export function getVinSuffix(vin: string): string {
-  return vin.slice(-6);
+/** Returns an ellipsis and the serial number at the end of `vin`. */
+export function abbreviateVin(vin: string): string {
+  return `…${vin.slice(-SERIAL_NUMBER_LENGTH)}`;
 }
 
 /** Returns the first reason why the normalised `vin` does not match VIN_FORMAT, or null. */

@@ -4,22 +4,21 @@ import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEditedFormIds } from '@/providers/EditedFormsProvider';
-import { useServices } from '@/providers/ServicesProvider';
+
+import { useConfirmAction } from './useConfirmAction';
 
 /** Returns a function that asks whether to discard unsaved edits. */
 export function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirmAction();
 
-  return async () => {
-    const actionId = await dialogs.showDialog({
+  return () =>
+    confirmAction({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
       cancelLabel: t('common.discard.cancel'),
-      actions: [{ id: 'discard', label: t('common.discard.confirm'), isDestructive: true }],
+      confirmLabel: t('common.discard.confirm'),
     });
-    return actionId === 'discard';
-  };
 }
 
 /**

@@ -6,7 +6,7 @@ import { useServices } from '@/providers/ServicesProvider';
 import type { StoredValue } from '@/services/storage/storedValue';
 
 import { useLocation } from './useLocation';
-import { usePermission } from './usePermission';
+import { isRefused, usePermission } from './usePermission';
 import { useSetStoredValue, useStoredValue } from './useStoredValue';
 
 /** True once the user has seen the picker since refusing the location permission. */
@@ -22,8 +22,7 @@ export function useAutomaticLocationPicker(): void {
   const hasLocation = useLocation() !== null;
   const hasOfferedCities = useStoredValue(HAS_OFFERED_CITIES);
   const setHasOfferedCities = useSetStoredValue(HAS_OFFERED_CITIES);
-  const isRefused = permission === 'denied' || permission === 'blocked';
-  const shouldOpen = useIsFocused() && isRefused && !hasLocation && !hasOfferedCities;
+  const shouldOpen = useIsFocused() && isRefused(permission) && !hasLocation && !hasOfferedCities;
 
   useEffect(() => {
     if (!shouldOpen) return;

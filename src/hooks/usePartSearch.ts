@@ -67,7 +67,7 @@ export function usePartSearch(terms: SearchTerms | null, filters: OfferFilters):
 
   async function loadMore(): Promise<void> {
     if (!query.hasNextPage) return;
-    // A new page dates all the pages as new, so a saved copy must be refreshed before it grows.
+    // fetchNextPage resets the age of all pages, so stale ones are refetched first.
     if (query.isRefetching || query.isRefetchError) {
       const { isError } = await query.refetch({ cancelRefetch: false });
       if (isError) return;

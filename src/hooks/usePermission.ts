@@ -10,6 +10,10 @@ interface Permission {
   requestPermission(): Promise<PermissionState>;
 }
 
+export function isRefused(state: PermissionState | undefined): state is 'denied' | 'blocked' {
+  return state === 'denied' || state === 'blocked';
+}
+
 /** Reads a permission without asking for it, and again after a visit to the system settings. */
 export function usePermission(service: PermissionService): Permission {
   const [state, setState] = useState<PermissionState>();

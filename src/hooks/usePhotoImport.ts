@@ -7,7 +7,7 @@ import { useServices } from '@/providers/ServicesProvider';
 import { useShowSnackbar } from '@/providers/SnackbarProvider';
 import { findDraft, updateDraft } from '@/services/quotes/draftStore';
 
-/** Its variable takes or picks images and resolves with their URIs. Its data counts the imports. */
+/** `mutate` takes a function that resolves with image URIs. `data` is the imported count. */
 export type PhotoImport = UseMutationResult<number, Error, () => Promise<string[]>>;
 
 /** Compresses images and attaches them to the stored draft with `draftId`. */

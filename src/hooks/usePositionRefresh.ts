@@ -7,6 +7,7 @@ import { readValue } from '@/services/storage/storedValue';
 
 import { useForegroundEffect } from './useForegroundEffect';
 import { LOCATION, useSetLocation } from './useLocation';
+import { isRefused } from './usePermission';
 
 /** A smaller move is GPS noise, and saving it would make every cached search unusable. */
 const MIN_MOVE_KM = 0.2;
@@ -27,7 +28,7 @@ export function usePositionRefresh(): void {
     // The user may have chosen a city or deleted the data while the request was running.
     const savedLocation = readValue(store, LOCATION);
     if (savedLocation?.mode !== 'gps') return;
-    if (permission === 'denied' || permission === 'blocked') setLocation(null);
+    if (isRefused(permission)) setLocation(null);
     if (position && getDistanceKm(savedLocation, position) >= MIN_MOVE_KM) {
       setLocation({ mode: 'gps', ...position });
     }

@@ -5,7 +5,7 @@ import { useServices } from '@/providers/ServicesProvider';
 import type { PositionError } from '@/services/types';
 
 import { HAS_OFFERED_CITIES } from './useLocationPicker';
-import { usePermission } from './usePermission';
+import { isRefused, usePermission } from './usePermission';
 import { useSetStoredValue } from './useStoredValue';
 
 interface PositionRequest {
@@ -15,7 +15,7 @@ interface PositionRequest {
   requestPosition(): void;
 }
 
-/** `onPosition` is not called once the caller has unmounted, so a late fix replaces no choice. */
+/** `onPosition` is not called after an unmount, so a late position never replaces a chosen city. */
 export function usePositionRequest(onPosition: (position: Coordinates) => void): PositionRequest {
   const { location } = useServices();
   const { state: permission, requestPermission } = usePermission(location);
@@ -35,7 +35,7 @@ export function usePositionRequest(onPosition: (position: Coordinates) => void):
 
   return {
     isPending,
-    failure: permission === 'denied' || permission === 'blocked' ? permission : result?.error,
+    failure: isRefused(permission) ? permission : result?.error,
     requestPosition: () =>
       mutate(undefined, {
         onSuccess: (newResult) => newResult?.coordinates && onPosition(newResult.coordinates),

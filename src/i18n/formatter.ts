@@ -3,16 +3,15 @@ import memoize from 'lodash/memoize';
 
 import { getCurrencyDecimals } from '@/core/money';
 import type { Language, Money } from '@/core/schemas/common';
-import type { VehicleSummary } from '@/core/schemas/vehicles';
+import type { Vehicle } from '@/core/schemas/vehicles';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/time';
 
 import { MISSING_VALUE } from './text';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
-
 /** Parts, cities, makes and models have two names. Stores and branches may have an Arabic one. */
 type NamedRecord = { nameEn: string; nameAr: string } | { name: string; nameAr: string | null };
+
+type NamedVehicle = Pick<Vehicle, 'makeName' | 'modelName' | 'year'>;
 
 export interface Formatter {
   getName(record: NamedRecord): string;
@@ -24,7 +23,10 @@ export interface Formatter {
   formatAge(ageMs: number): string;
   /** Rounds up, so that the wait is over when the stated time has passed. */
   formatWait(waitMs: number): string;
-  formatVehicle(vehicle: Pick<VehicleSummary, 'makeName' | 'modelName' | 'year'>): string;
+  formatVehicle(vehicle: NamedVehicle): string;
+  /** Returns the nickname or, without one, the result of `formatVehicle`. */
+  getVehicleName(vehicle: Vehicle): string;
+  formatBranch(store: NamedRecord, branch: NamedRecord): string;
   formatError(errorCode: string): string;
 }
 
@@ -51,13 +53,20 @@ export function createFormatter(t: TFunction, language: Language): Formatter {
     return t(`units.currencies.${currency}`, { defaultValue: currency });
   }
 
+  function getName(record: NamedRecord): string {
+    const defaultName = 'nameEn' in record ? record.nameEn : record.name;
+    return language === 'ar' ? (record.nameAr ?? defaultName) : defaultName;
+  }
+
+  function formatVehicle({ makeName, modelName, year }: NamedVehicle): string {
+    return `${makeName[language]} ${modelName[language]} ${year}`;
+  }
+
   return {
     getCurrencySymbol,
+    getName,
+    formatVehicle,
     getCountryName: (countryCode) => t(`countries.${countryCode}`, { defaultValue: countryCode }),
-    getName(record) {
-      const defaultName = 'nameEn' in record ? record.nameEn : record.name;
-      return language === 'ar' ? (record.nameAr ?? defaultName) : defaultName;
-    },
     formatMoney(money) {
       if (!money) return MISSING_VALUE;
       const currency = getCurrencySymbol(money.currency);
@@ -77,8 +86,8 @@ export function createFormatter(t: TFunction, language: Language): Formatter {
       if (waitMs > HOUR_MS) return t('units.inHours', { count: Math.ceil(waitMs / HOUR_MS) });
       return t('units.inMinutes', { count: Math.max(1, Math.ceil(waitMs / MINUTE_MS)) });
     },
-    formatVehicle: ({ makeName, modelName, year }) =>
-      `${makeName[language]} ${modelName[language]} ${year}`,
+    getVehicleName: (vehicle) => vehicle.nickname ?? formatVehicle(vehicle),
+    formatBranch: (store, branch) => `${getName(store)}, ${getName(branch)}`,
     formatError: (errorCode) =>
       t(`errors.codes.${errorCode}`, { defaultValue: t('errors.codes.internal_error') }),
   };

@@ -101,7 +101,7 @@ export const quoteSubmissionMachine = setup({
                   !context.hasRenewedPhotoKeys,
                 target: 'uploading',
                 actions: [
-                  ({ context }) => getSubmission(context).forgetPhotoKeys(),
+                  ({ context }) => getSubmission(context).clearPhotoKeys(),
                   assign({ hasRenewedPhotoKeys: true }),
                 ],
               },

@@ -1,8 +1,6 @@
-import { AtkinsonHyperlegibleNext_400Regular } from '@expo-google-fonts/atkinson-hyperlegible-next/400Regular';
 import { AtkinsonHyperlegibleNext_500Medium } from '@expo-google-fonts/atkinson-hyperlegible-next/500Medium';
 import { AtkinsonHyperlegibleNext_600SemiBold } from '@expo-google-fonts/atkinson-hyperlegible-next/600SemiBold';
 import { AtkinsonHyperlegibleNext_700Bold } from '@expo-google-fonts/atkinson-hyperlegible-next/700Bold';
-import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
 import { IBMPlexSansArabic_500Medium } from '@expo-google-fonts/ibm-plex-sans-arabic/500Medium';
 import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
 import { IBMPlexSansArabic_700Bold } from '@expo-google-fonts/ibm-plex-sans-arabic/700Bold';
@@ -11,11 +9,9 @@ import type { FontSource } from 'expo-font';
 import type { FontFamilyName } from './typography';
 
 export const FONT_SOURCES: Record<FontFamilyName, FontSource> = {
-  'latin-regular': AtkinsonHyperlegibleNext_400Regular,
   'latin-medium': AtkinsonHyperlegibleNext_500Medium,
   'latin-semibold': AtkinsonHyperlegibleNext_600SemiBold,
   'latin-bold': AtkinsonHyperlegibleNext_700Bold,
-  'arabic-regular': IBMPlexSansArabic_400Regular,
   'arabic-medium': IBMPlexSansArabic_500Medium,
   'arabic-semibold': IBMPlexSansArabic_600SemiBold,
   'arabic-bold': IBMPlexSansArabic_700Bold,

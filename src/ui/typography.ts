@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 export type Script = 'latin' | 'arabic';
-export type Weight = 'regular' | 'medium' | 'semibold' | 'bold';
+export type Weight = 'medium' | 'semibold' | 'bold';
 /** Each weight is a family of its own, because Android ignores fontWeight on a loaded font. */
 export type FontFamilyName = `${Script}-${Weight}`;
 

@@ -1,6 +1,13 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo, PixelRatio, ScrollView, StyleSheet, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  PixelRatio,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
 
 import { pressButton } from './support/gestures';
 import { launchApp } from './support/launchApp';
@@ -16,6 +23,17 @@ it.each([
   const closeButton = await screen.findByRole('button', { name: 'Close' });
 
   await act(async () => router.navigate('/settings'));
+
+  expect(closeButton).not.toBeOnTheScreen();
+});
+
+it("Android's back button closes a sheet", async () => {
+  const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  await launchApp({ url: `/parts/${BRAKE_PADS_ID}` });
+  await pressButton(/^Sort offers/);
+  const closeButton = await screen.findByRole('button', { name: 'Close' });
+
+  await act(async () => listenerSpy.mock.lastCall[1]());
 
   expect(closeButton).not.toBeOnTheScreen();
 });

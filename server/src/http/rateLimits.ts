@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@/core/time';
 import type { Context, MiddlewareHandler } from 'hono';
 import { rateLimiter, type RateLimitInfo } from 'hono-rate-limiter';
 
@@ -5,8 +6,8 @@ import type { Config } from '../config';
 import { getClientAddress } from './clientAddress';
 import { HttpError } from './errors';
 
-const REQUEST_WINDOW_MS = 60 * 1000;
-const SESSION_WINDOW_MS = 10 * 60 * 1000;
+const REQUEST_WINDOW_MS = MINUTE_MS;
+const SESSION_WINDOW_MS = 10 * MINUTE_MS;
 
 interface RateLimit {
   limit: number;

@@ -1,8 +1,10 @@
+import { HOUR_MS } from '@/core/time';
+
 import { createCompactor } from './compaction';
 import type { Dependencies } from '../dependencies';
 import { createMediaRepository } from '../media/repository';
 
-const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
+const CLEANUP_INTERVAL_MS = HOUR_MS;
 
 /**
  * Removes expired uploads and finishes interrupted deletions, now and then every hour. Resolves

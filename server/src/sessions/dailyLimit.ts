@@ -1,8 +1,9 @@
 import type { ErrorCode } from '@/core/schemas/errors';
+import { DAY_MS } from '@/core/time';
 
 import { HttpError } from '../http/errors';
 
-const WINDOW_MS = 24 * 60 * 60 * 1000;
+const WINDOW_MS = DAY_MS;
 
 /** How many records a session can create in any 24 hours. */
 export interface DailyLimit {
@@ -17,7 +18,7 @@ export function getWindowStart(now: Date): string {
   return new Date(now.getTime() - WINDOW_MS).toISOString();
 }
 
-/** Throws, with the time of the next free slot, when `records` leave no room for another. */
+/** Throws `errorCode` with `retryAt` when `maxCount` of `records` are from the last 24 hours. */
 export function assertBelowDailyLimit(
   { maxCount, recordName, errorCode }: DailyLimit,
   records: { createdAt: string }[],

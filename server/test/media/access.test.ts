@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
 
+import { HOUR_MS } from '@/core/time';
 import countBy from 'lodash/countBy';
 import times from 'lodash/times';
 
@@ -9,7 +10,6 @@ import {
   buildQuote,
   createQuoteFixture,
   formatFailure,
-  HOUR_MS,
   listMediaFiles,
   postPhoto,
   sendQuote,

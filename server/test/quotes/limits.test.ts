@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
 
+import { HOUR_MS } from '@/core/time';
 import countBy from 'lodash/countBy';
 import times from 'lodash/times';
 
-import { buildQuote, createQuoteFixture, formatFailure, HOUR_MS, uploadPhoto } from './support';
+import { buildQuote, createQuoteFixture, formatFailure, uploadPhoto } from './support';
 import { createGuestClient } from '../support/testServer';
 
 const KEY_HEADER = { 'Idempotency-Key': 'draft-1' };

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
 
-import { createQuoteFixture, formatFailure, HOUR_MS, putReply, sendQuote } from './support';
+import { HOUR_MS } from '@/core/time';
+
+import { createQuoteFixture, formatFailure, putReply, sendQuote } from './support';
 
 describe('PUT /store/quotes/:id/reply', () => {
   let clock, buyer, najd, quoteId;

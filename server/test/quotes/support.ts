@@ -7,7 +7,6 @@ import { branches, stores } from '../../src/db/catalogueSchema';
 import { createStoreToken } from '../../src/stores/storeTokens';
 import { createClient, createGuestClient, createTestServer } from '../support/testServer';
 
-export const HOUR_MS = 60 * 60 * 1000;
 export const BUYER_LOCATION = { lat: 24.712345, lng: 46.698765 };
 
 const KM_PER_LATITUDE_DEGREE = 111.195;

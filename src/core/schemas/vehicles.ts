@@ -71,7 +71,6 @@ export const vehicleSummarySchema = z.object({
   ...decodedVehicleSchema.shape,
   ...vehicleNamesSchema.shape,
 });
-export type VehicleSummary = z.infer<typeof vehicleSummarySchema>;
 
 export const vehicleSchema = vehicleSummarySchema
   .extend({

@@ -1,8 +1,7 @@
+import { HOUR_MS, MINUTE_MS } from '@/core/time';
+
 import { createI18n } from '..';
 import { createFormatter } from '../formatter';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 const formatters = {
   en: createFormatter(createI18n('en').t, 'en'),

@@ -11,7 +11,7 @@ beforeEach(() => {
     draftId: 'draft-1',
     recordStart: jest.fn(),
     uploadPhotos: jest.fn(async () => ['key-a']),
-    forgetPhotoKeys: jest.fn(),
+    clearPhotoKeys: jest.fn(),
     createQuote: jest.fn(async () => {}),
     recordFailure: jest.fn(),
   };
@@ -85,5 +85,5 @@ it('renews the photo keys once when the server no longer has them', async () => 
 
   await sendDraft();
 
-  expect(submission.forgetPhotoKeys).toHaveBeenCalledTimes(1);
+  expect(submission.clearPhotoKeys).toHaveBeenCalledTimes(1);
 });

@@ -4,8 +4,8 @@ import type { Services } from '../types';
 import { createHttpClient } from './apiClient';
 import { toApiError, type ApiError } from './apiError';
 
-const HEALTH_TIMEOUT_MS = 5000;
-const HEALTH_RETRY_INTERVAL_MS = 5000;
+const HEALTH_CHECK_TIMEOUT_MS = 5000;
+const HEALTH_CHECK_INTERVAL_MS = 5000;
 
 export interface ConnectionMonitor {
   /** Checks the connection when a request's outcome contradicts the current state. */
@@ -31,23 +31,25 @@ export function createConnectionMonitor({ apiUrl, network }: Services): Connecti
   function setOnline(isOnline: boolean): void {
     cancelCheck();
     onlineManager.setOnline(isOnline);
-    if (!isOnline) retryTimer = setTimeout(checkHealth, HEALTH_RETRY_INTERVAL_MS);
+    if (!isOnline) retryTimer = setTimeout(checkHealth, HEALTH_CHECK_INTERVAL_MS);
   }
 
   async function checkHealth(): Promise<void> {
     if (healthRequest) return;
     healthRequest = new AbortController();
     const { signal } = healthRequest;
-    const errorCode = await client.get('/health', { signal, timeout: HEALTH_TIMEOUT_MS }).then(
-      () => null,
-      (error: unknown) => toApiError(error).code,
-    );
+    const errorCode = await client
+      .get('/health', { signal, timeout: HEALTH_CHECK_TIMEOUT_MS })
+      .then(
+        () => null,
+        (error: unknown) => toApiError(error).code,
+      );
     if (!signal.aborted) setOnline(errorCode !== 'unreachable');
   }
 
   function reportOutcome(error?: ApiError): void {
-    const isAnswered = error?.code !== 'unreachable';
-    if (isAnswered !== onlineManager.isOnline()) void checkHealth();
+    const isReachable = error?.code !== 'unreachable';
+    if (isReachable !== onlineManager.isOnline()) void checkHealth();
   }
 
   setOnline(true);

@@ -6,7 +6,7 @@ import type { Coordinates } from '@/core/schemas/common';
 import type { LinkService } from '../types';
 
 /** canOpenURL is not used: it answers false for any scheme that the manifest does not declare. */
-function reportSuccess(request: Promise<unknown>): Promise<boolean> {
+function hasSucceeded(request: Promise<unknown>): Promise<boolean> {
   return request.then(
     () => true,
     () => false,
@@ -20,8 +20,8 @@ function buildDirectionsUrl({ lat, lng }: Coordinates, label: string): string {
 }
 
 export const links: LinkService = {
-  openDialer: (phone) => reportSuccess(openURL(`tel:${phone.replace(/[^\d+]/g, '')}`)),
+  openDialer: (phone) => hasSucceeded(openURL(`tel:${phone.replace(/[^\d+]/g, '')}`)),
   openDirections: (destination, label) =>
-    reportSuccess(openURL(buildDirectionsUrl(destination, label))),
-  openAppSettings: () => reportSuccess(openSettings()),
+    hasSucceeded(openURL(buildDirectionsUrl(destination, label))),
+  openAppSettings: () => hasSucceeded(openSettings()),
 };

@@ -14,13 +14,13 @@ import type { PhotoService } from '../types';
 import { pickFromGallery } from './gallery';
 
 const JPEG_QUALITY = 0.8;
-const PHOTO_DIRECTORY_NAME = 'quote-photos';
+const DRAFT_PHOTO_DIRECTORY_NAME = 'quote-photos';
 /** Where expo-camera, expo-image-picker and expo-image-manipulator write, inside the cache. */
 const TEMPORARY_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];
 
 /** Photos are kept in the document directory, because the system may empty the cache. */
 function getPhotoDirectory(): Directory {
-  return new Directory(Paths.document, PHOTO_DIRECTORY_NAME);
+  return new Directory(Paths.document, DRAFT_PHOTO_DIRECTORY_NAME);
 }
 
 function getPhotoFile(fileName: string): File {

@@ -23,7 +23,7 @@ export interface QuoteSubmission {
   recordStart(): void;
   /** Uploads the photos that have no key yet and resolves with all the keys. */
   uploadPhotos(onProgress: (fraction: number) => void): Promise<string[]>;
-  forgetPhotoKeys(): void;
+  clearPhotoKeys(): void;
   createQuote(photoKeys: string[]): Promise<void>;
   recordFailure(failure: DraftFailure): void;
 }
@@ -72,7 +72,7 @@ export function createQuoteSubmission(
 
   return {
     draftId: draft.id,
-    forgetPhotoKeys: () => recordPhotoKeys({}),
+    clearPhotoKeys: () => recordPhotoKeys({}),
 
     recordStart() {
       // `fields` has no vehicle when that of the draft has been deleted.

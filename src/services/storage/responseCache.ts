@@ -1,6 +1,8 @@
 import orderBy from 'lodash/orderBy';
 import type { z } from 'zod';
 
+import { DAY_MS } from '@/core/time';
+
 import type { DeviceStore, StorageKey } from './deviceStore';
 import { parseStoredText } from './storedValue';
 
@@ -14,10 +16,10 @@ export interface CachePolicy {
   maxBytes: number;
 }
 
-/** Searches, parts and cities. */
+/** Searches, parts, cities, makes and store counts. */
 export const CATALOGUE_CACHE: CachePolicy = {
   keyPrefix: 'session.catalogue.',
-  maxAgeMs: 24 * 60 * 60 * 1000,
+  maxAgeMs: DAY_MS,
   maxBytes: 4 * MEGABYTE,
 };
 

@@ -6,10 +6,11 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useRegisterOpenSheet } from '@/providers/OpenSheetsProvider';
 
 import { SPACING } from '../tokens';
@@ -41,6 +42,7 @@ export function ModalSheet(props: ModalSheetProps): ReactNode {
   const isTall = Boolean(toolbar ?? footer);
   useRegisterOpenSheet();
   useCloseOnBlur(onClose);
+  useHardwareBack(onClose);
 
   useEffect(() => {
     const sheet = sheetRef.current;
@@ -49,14 +51,6 @@ export function ModalSheet(props: ModalSheetProps): ReactNode {
     // The library's own closing on unmount can be interrupted, which leaves the sheet on screen.
     return () => sheet?.dismiss();
   }, []);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
 
   function handleDismiss(): void {
     // onDismiss also follows an unmount, by which time onClose could close another sheet.

@@ -28,7 +28,7 @@ export function SwitchRow({ label, isOn, onChange }: SwitchRowProps): ReactNode 
         {label}
       </Text>
       <View style={[styles.track, isOn && styles.trackOn]}>
-        <View style={styles.knob} />
+        <View style={styles.thumb} />
       </View>
     </Touchable>
   );
@@ -44,5 +44,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   track: { width: 50, padding: 3, borderRadius: RADII.pill, backgroundColor: colors.controlBorder },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  knob: { width: 24, height: 24, borderRadius: RADII.pill, backgroundColor: colors.onPrimary },
+  thumb: { width: 24, height: 24, borderRadius: RADII.pill, backgroundColor: colors.onPrimary },
 }));

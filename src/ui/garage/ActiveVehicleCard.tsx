@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Vehicle } from '@/core/schemas/vehicles';
-import { getVinSuffix } from '@/core/vin';
+import { abbreviateVin } from '@/core/vin';
 import { joinDetails } from '@/i18n/text';
 import { useFormatter } from '@/providers/LanguageProvider';
 
@@ -25,7 +25,7 @@ interface ActiveVehicleCardProps {
 export function ActiveVehicleCard({ vehicle, onOpenMenu }: ActiveVehicleCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const fullName = useFormatter().formatVehicle(vehicle);
+  const { formatVehicle, getVehicleName } = useFormatter();
 
   return (
     <VehiclePressable
@@ -44,17 +44,17 @@ export function ActiveVehicleCard({ vehicle, onOpenMenu }: ActiveVehicleCardProp
       <VehicleIllustration bodyType={vehicle.bodyType} width={280} />
       <Column gap="xs">
         <Text variant="title" color="onInverse">
-          {vehicle.nickname ?? fullName}
+          {getVehicleName(vehicle)}
         </Text>
         <Row isSpread isWrapping>
           <Text color="onInverseMuted">
-            {joinDetails([vehicle.nickname && fullName, vehicle.engine])}
+            {joinDetails([vehicle.nickname && formatVehicle(vehicle), vehicle.engine])}
           </Text>
           <Row>
             <Text variant="caption" color="onInverseMuted">
               {t('garage.vin')}
             </Text>
-            <CodeTag code={`…${getVinSuffix(vehicle.vin)}`} />
+            <CodeTag code={abbreviateVin(vehicle.vin)} />
           </Row>
         </Row>
       </Column>

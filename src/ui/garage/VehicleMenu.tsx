@@ -6,11 +6,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Vehicle } from '@/core/schemas/vehicles';
+import { useConfirmAction } from '@/hooks/useConfirmAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useDeleteVehicle } from '@/hooks/useVehicleMutations';
 import { isolateText } from '@/i18n/text';
 import { useFormatter } from '@/providers/LanguageProvider';
-import { useServices } from '@/providers/ServicesProvider';
 import { useShowSnackbar } from '@/providers/SnackbarProvider';
 import { toApiError } from '@/services/api/apiError';
 
@@ -26,12 +26,12 @@ interface VehicleMenuProps {
 
 export function VehicleMenu({ vehicle, onClose }: VehicleMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { formatVehicle, formatError } = useFormatter();
-  const { dialogs } = useServices();
+  const { getVehicleName, formatError } = useFormatter();
+  const confirmAction = useConfirmAction();
   const showSnackbar = useShowSnackbar();
   const isOnline = useIsOnline();
   const { mutateAsync: deleteVehicle } = useDeleteVehicle();
-  const name = vehicle.nickname ?? formatVehicle(vehicle);
+  const name = getVehicleName(vehicle);
 
   function openEditor(): void {
     onClose();
@@ -40,13 +40,12 @@ export function VehicleMenu({ vehicle, onClose }: VehicleMenuProps): ReactNode {
 
   async function confirmDeletion(): Promise<void> {
     onClose();
-    const actionId = await dialogs.showDialog({
+    const isConfirmed = await confirmAction({
       title: t('garage.deletion.title', { vehicle: isolateText(name) }),
       message: t('garage.deletion.message'),
-      cancelLabel: t('common.cancel'),
-      actions: [{ id: 'delete', label: t('common.delete'), isDestructive: true }],
+      confirmLabel: t('common.delete'),
     });
-    if (!actionId) return;
+    if (!isConfirmed) return;
     try {
       await deleteVehicle(vehicle);
       showSnackbar({ text: t('garage.deletion.done') });

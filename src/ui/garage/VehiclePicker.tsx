@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getVinSuffix } from '@/core/vin';
+import { abbreviateVin } from '@/core/vin';
 import { useVehicles } from '@/hooks/useVehicles';
 import { isolateLtr, joinDetails } from '@/i18n/text';
 import { useFormatter } from '@/providers/LanguageProvider';
@@ -38,7 +38,7 @@ export function VehiclePicker(props: VehiclePickerProps): ReactNode {
             key={vehicle.id}
             picture={<VehicleIllustration bodyType={vehicle.bodyType} width={72} />}
             title={formatVehicle(vehicle)}
-            subtitle={joinDetails([isolateLtr(`…${getVinSuffix(vehicle.vin)}`), vehicle.nickname])}
+            subtitle={joinDetails([isolateLtr(abbreviateVin(vehicle.vin)), vehicle.nickname])}
             isSelected={vehicle.id === selectedId}
             onPress={() => selectVehicle(vehicle.id)}
           />

@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 
 import type { Vehicle } from '@/core/schemas/vehicles';
-import { getVinSuffix } from '@/core/vin';
+import { abbreviateVin } from '@/core/vin';
 import { joinSpokenParts, toSpokenCode } from '@/i18n/text';
 import { useFormatter } from '@/providers/LanguageProvider';
 
@@ -25,7 +25,7 @@ interface VehiclePressableProps {
 export function VehiclePressable(props: VehiclePressableProps): ReactNode {
   const { vehicle, isActive, onPress, onOpenMenu, style, children } = props;
   const { t } = useTranslation();
-  const fullName = useFormatter().formatVehicle(vehicle);
+  const { formatVehicle, getVehicleName } = useFormatter();
 
   return (
     <View>
@@ -33,8 +33,8 @@ export function VehiclePressable(props: VehiclePressableProps): ReactNode {
         role="button"
         accessibilityLabel={joinSpokenParts([
           vehicle.nickname,
-          fullName,
-          t('garage.vinEnding', { characters: toSpokenCode(getVinSuffix(vehicle.vin)) }),
+          formatVehicle(vehicle),
+          t('garage.vinEnding', { characters: toSpokenCode(abbreviateVin(vehicle.vin)) }),
           isActive && t('garage.active'),
         ])}
         accessibilityActions={[{ name: 'longpress', label: t('garage.editOrDelete') }]}
@@ -48,7 +48,7 @@ export function VehiclePressable(props: VehiclePressableProps): ReactNode {
       <IconButton
         icon={EllipsisVertical}
         color={isActive ? 'onInverse' : 'textMuted'}
-        label={t('garage.menu', { vehicle: vehicle.nickname ?? fullName })}
+        label={t('garage.menu', { vehicle: getVehicleName(vehicle) })}
         onPress={onOpenMenu}
         style={styles.menuButton}
       />

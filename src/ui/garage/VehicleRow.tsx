@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Vehicle } from '@/core/schemas/vehicles';
-import { getVinSuffix } from '@/core/vin';
+import { abbreviateVin } from '@/core/vin';
 import { useFormatter } from '@/providers/LanguageProvider';
 
 import { CodeTag } from '../components/CodeTag';
@@ -24,7 +24,7 @@ interface VehicleRowProps {
 
 export function VehicleRow(props: VehicleRowProps): ReactNode {
   const { vehicle } = props;
-  const fullName = useFormatter().formatVehicle(vehicle);
+  const { formatVehicle, getVehicleName } = useFormatter();
   const windowWidth = useWindowDimensions().width;
   const pictureWidth = Math.min(MAX_PICTURE_WIDTH, windowWidth * PICTURE_WINDOW_FRACTION);
   return (
@@ -32,11 +32,11 @@ export function VehicleRow(props: VehicleRowProps): ReactNode {
       <VehicleIllustration bodyType={vehicle.bodyType} width={pictureWidth} />
       <Column gap="xs" isFlexible>
         <Column>
-          <Text variant="name">{vehicle.nickname ?? fullName}</Text>
-          {vehicle.nickname !== null && <Hint text={fullName} />}
+          <Text variant="name">{getVehicleName(vehicle)}</Text>
+          {vehicle.nickname !== null && <Hint text={formatVehicle(vehicle)} />}
         </Column>
         <Row>
-          <CodeTag code={`…${getVinSuffix(vehicle.vin)}`} />
+          <CodeTag code={abbreviateVin(vehicle.vin)} />
         </Row>
       </Column>
     </VehiclePressable>

@@ -15,7 +15,7 @@ interface VinMessageOptions {
 /** Returns why `vin` cannot be saved, in the user's words, or undefined. */
 export function useVinMessage(vin: string, options: VinMessageOptions): string | undefined {
   const { t } = useTranslation();
-  const { formatVehicle } = useFormatter();
+  const { getVehicleName } = useFormatter();
   const vehicles = useVehicles().data?.items ?? [];
 
   const error = getVinError(vin);
@@ -26,6 +26,6 @@ export function useVinMessage(vin: string, options: VinMessageOptions): string |
   }
   const duplicate = vehicles.find((vehicle) => vehicle.vin === vin);
   if (!duplicate || duplicate.id === options.vehicleId) return undefined;
-  const vehicle = isolateText(duplicate.nickname ?? formatVehicle(duplicate));
+  const vehicle = isolateText(getVehicleName(duplicate));
   return t('garage.vinErrors.duplicate', { vehicle });
 }

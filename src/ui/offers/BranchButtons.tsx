@@ -15,10 +15,9 @@ import { Button } from '../components/Button';
 /** The Call and Directions buttons. The parent lays them out. */
 export function BranchButtons({ store, branch }: { store: Store; branch: Branch }): ReactNode {
   const { t } = useTranslation();
-  const { getName } = useFormatter();
   const { links } = useServices();
   const showSnackbar = useShowSnackbar();
-  const name = `${getName(store)}, ${getName(branch)}`;
+  const name = useFormatter().formatBranch(store, branch);
 
   async function callStore(): Promise<void> {
     if (await links.openDialer(store.phone)) return;

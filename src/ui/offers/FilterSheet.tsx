@@ -18,7 +18,7 @@ import { Hint } from '../components/Hint';
 import { ModalSheet } from '../components/ModalSheet';
 
 interface FilterSheetProps {
-  /** The choices of the shop filter. */
+  /** The choices of the store filter. */
   stores: Store[];
   /** The offers before filters, which decide the currency of a new price range. */
   offers: Offer[];

@@ -35,10 +35,9 @@ interface OfferRowProps {
 export const OfferRow = memo(function OfferRow(props: OfferRowProps): ReactNode {
   const { part, offer, isSaved } = props;
   const { t } = useTranslation();
-  const { getName } = useFormatter();
   const toggleFavourite = useToggleFavourite();
   const sharePart = useSharePart();
-  const name = `${getName(offer.store)}, ${getName(offer.branch)}`;
+  const name = useFormatter().formatBranch(offer.store, offer.branch);
 
   return (
     <Column gap="sm" style={styles.row}>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useConfirmAction } from '@/hooks/useConfirmAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCloseQuote } from '@/hooks/useQuotes';
 import { useFormatter } from '@/providers/LanguageProvider';
-import { useServices } from '@/providers/ServicesProvider';
 
 import { Button } from '../components/Button';
 import { FieldError } from '../components/FieldError';
@@ -13,18 +13,17 @@ import { Hint } from '../components/Hint';
 export function CloseQuoteButton({ quoteId }: { quoteId: string }): ReactNode {
   const { t } = useTranslation();
   const { formatError } = useFormatter();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirmAction();
   const isOnline = useIsOnline();
   const { mutate: closeQuote, isPending, error } = useCloseQuote(quoteId);
 
   async function confirmClosing(): Promise<void> {
-    const actionId = await dialogs.showDialog({
+    const isConfirmed = await confirmAction({
       title: t('quotes.closing.question'),
       message: t('quotes.closing.warning'),
-      cancelLabel: t('common.cancel'),
-      actions: [{ id: 'close', label: t('quotes.closing.action'), isDestructive: true }],
+      confirmLabel: t('quotes.closing.action'),
     });
-    if (actionId) closeQuote();
+    if (isConfirmed) closeQuote();
   }
 
   return (

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useConfirmAction } from '@/hooks/useConfirmAction';
 import { useDraftPhotoSources } from '@/hooks/useImageSources';
 import { useDeleteDraft } from '@/hooks/useQuoteDrafts';
 import { useQuoteSubmission } from '@/hooks/useQuoteSubmission';
 import { joinSpokenParts } from '@/i18n/text';
-import { useServices } from '@/providers/ServicesProvider';
 import type { QuoteDraft } from '@/services/quotes/draftStore';
 
 import { openQuoteForm } from './openQuoteForm';
@@ -25,7 +25,7 @@ import { Touchable } from '../components/Touchable';
 
 export function DraftCard({ draft }: { draft: QuoteDraft }): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirmAction();
   const deleteDraft = useDeleteDraft();
   const { isSending, uploadPercent, blocker, sendDraft } = useQuoteSubmission(draft);
   const sources = useDraftPhotoSources(draft.photoFileNames);
@@ -39,13 +39,12 @@ export function DraftCard({ draft }: { draft: QuoteDraft }): ReactNode {
   const openDraft = (): void => openQuoteForm({ draftId: draft.id });
 
   async function confirmDeletion(): Promise<void> {
-    const actionId = await dialogs.showDialog({
+    const isConfirmed = await confirmAction({
       title: t('quotes.draft.deleteQuestion'),
       message: t('quotes.draft.deleteWarning'),
-      cancelLabel: t('common.cancel'),
-      actions: [{ id: 'delete', label: t('common.delete'), isDestructive: true }],
+      confirmLabel: t('common.delete'),
     });
-    if (actionId) deleteDraft(draft);
+    if (isConfirmed) deleteDraft(draft);
   }
 
   return (

@@ -40,7 +40,7 @@ export function DraftPhotos({ draft, changeDraft, photoImport }: DraftPhotosProp
 
   function addPhotos(source: PhotoSource): void {
     setIsSheetOpen(false);
-    // Photos are attached to the stored draft.
+    // Stores a new draft, because `photoImport` attaches photos only to a stored one.
     changeDraft({});
     if (source === 'camera') {
       router.navigate({ pathname: '/quotes/camera', params: { draftId: draft.id } });

@@ -4,6 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QUOTE_RADII_KM } from '@/core/schemas/quotes';
 import { useLocation } from '@/hooks/useLocation';
 import { useQuoteReach } from '@/hooks/useQuoteReach';
 import { useFormatter } from '@/providers/LanguageProvider';
@@ -15,8 +16,9 @@ import { SectionTitle } from '../components/SectionTitle';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { LocationChip } from '../location/LocationChip';
 
-/** A wider radius is offered only when these reach no store. */
-const USUAL_RADII_KM = [5, 10, 25, 50];
+/** A wider radius is offered only when no store is within this one. */
+const MAX_PRESET_RADIUS_KM = 50;
+const PRESET_RADII_KM = QUOTE_RADII_KM.filter((radiusKm) => radiusKm <= MAX_PRESET_RADIUS_KM);
 
 interface RadiusFieldProps {
   radiusKm: number;
@@ -58,7 +60,7 @@ export function RadiusField({ radiusKm, onChange }: RadiusFieldProps): ReactNode
       </SectionTitle>
       <SegmentedControl
         label={t('quotes.form.radius')}
-        options={union(USUAL_RADII_KM, [radiusKm]).map((value) => ({
+        options={union(PRESET_RADII_KM, [radiusKm]).map((value) => ({
           value,
           label: String(value),
           spokenLabel: formatDistance(value),

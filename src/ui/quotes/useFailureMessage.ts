@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { DAY_MS } from '@/core/time';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/providers/LanguageProvider';
 import type { DraftFailure } from '@/services/quotes/draftStore';
 
 /** Both limits count 24 hours. A clock that is behind the server's would state a longer wait. */
-const MAX_WAIT_MS = 24 * 60 * 60 * 1000;
+const MAX_WAIT_MS = DAY_MS;
 
 /** Returns why a request was not sent, in the user's words. */
 export function useFailureMessage(failure: DraftFailure | null): string | undefined {

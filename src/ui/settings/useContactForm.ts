@@ -25,7 +25,7 @@ export function useContactForm(): ContactForm {
   const { haptics } = useServices();
   const savedInput = useSavedContact();
   const update = useUpdateSession();
-  // Edits lie over the saved values, so that a late response never replaces what was typed.
+  // Edits override the saved values, so that a late response never replaces what was typed.
   const [edits, setEdits] = useState<Partial<ContactInput>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
 

@@ -96,7 +96,7 @@ describe('a confirmed search result', () => {
   });
 
   it('follows the next vehicle once the active one is deleted', async () => {
-    app.services.dialogs.showDialog.mockResolvedValueOnce('delete');
+    app.services.dialogs.showDialog.mockResolvedValueOnce('confirm');
 
     await openTab('Garage');
     await pressButton(CAMRY_MENU);

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@/core/time';
+
 import { CAMRY, PATROL, RIYADH, SUN_VISOR_ID } from '../../api/fixtures';
 import { pressButton, pressControl } from '../support/gestures';
 import { launchApp } from '../support/launchApp';
 import { findButton, findHeading, typeQuery } from '../support/searchSteps';
 
-const HOUR_MS = 60 * 60 * 1000;
 const getRealTime = Date.now;
 
 let app;

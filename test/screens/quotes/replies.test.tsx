@@ -59,7 +59,7 @@ describe('the list', () => {
     });
 
     it('deletes it with its photo files', async () => {
-      app.services.dialogs.showDialog.mockResolvedValueOnce('delete');
+      app.services.dialogs.showDialog.mockResolvedValueOnce('confirm');
 
       await pressButton('Delete draft');
 
@@ -177,7 +177,7 @@ describe('the detail', () => {
   it('shows the request as closed although it cannot be reloaded', async () => {
     const { api, services } = await openAnsweredQuote();
     await api.addFault('error', 'GET /quotes');
-    services.dialogs.showDialog.mockResolvedValueOnce('close');
+    services.dialogs.showDialog.mockResolvedValueOnce('confirm');
 
     await pressButton('Close request');
 

@@ -139,7 +139,7 @@ it('explains an invalid field in the language of the app', async () => {
 
 it.each([
   ['keeps the form open', null, '/settings'],
-  ['closes the form', 'discard', '/'],
+  ['closes the form', 'confirm', '/'],
 ])('Back with edits %s when the answer is %s', async (_outcome, actionId, pathname) => {
   const { services } = await openEmptySettings();
   services.dialogs.showDialog.mockResolvedValueOnce(actionId);

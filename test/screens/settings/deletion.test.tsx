@@ -97,8 +97,8 @@ describe('a deletion', () => {
 
     await confirmDeletion();
 
-    const lastingKeys = [...app.storageRows.keys()].filter((key) => !key.startsWith('session.'));
-    expect(lastingKeys).toEqual(['app.language']);
+    const persistentKeys = [...app.storageRows.keys()].filter((key) => !key.startsWith('session.'));
+    expect(persistentKeys).toEqual(['app.language']);
     expect(listRemainingValues(app)).toEqual([]);
   });
 

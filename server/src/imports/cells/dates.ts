@@ -1,4 +1,5 @@
 import { normalizeDigits } from '@/core/text';
+import { MINUTE_MS } from '@/core/time';
 import { lightFormat } from 'date-fns/lightFormat';
 import { ar } from 'date-fns/locale/ar';
 import { enUS } from 'date-fns/locale/en-US';
@@ -12,7 +13,7 @@ import { CellError, type CellParser } from '../row';
 import type { DateOrder } from '../types';
 
 const MIN_YEAR = 1990;
-const MAX_CLOCK_SKEW_MS = 10 * 60 * 1000;
+const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 /** The form that `toISOString` gives, in which times sort as text. */
 const STORED_TIMESTAMP = z.regexes.datetime({ precision: 3 });
 /** date-fns formats for text whose separators were replaced with spaces. */

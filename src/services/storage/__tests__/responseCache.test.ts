@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { HOUR_MS } from '@/core/time';
+
 import { createMemoryStorage } from '../../../../test/support/memoryStorage';
 import { openDeviceStore } from '../deviceStore';
 import {
@@ -9,7 +11,6 @@ import {
   writeCachedResponse,
 } from '../responseCache';
 
-const HOUR_MS = 60 * 60 * 1000;
 /** Holds two of the 40-character responses below. */
 const SMALL_CACHE = { ...CATALOGUE_CACHE, maxBytes: 250 };
 const TEXT = 'x'.repeat(40);
