@@ -1,3 +1,6 @@
+/** The largest price of an offer or a reply, in major units. */
+export const MAX_PRICE = 10_000_000_000;
+
 /** ISO 4217 currencies of the Arab markets whose minor unit is a thousandth. */
 const THREE_DECIMAL_CURRENCIES = new Set(['BHD', 'IQD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND']);
 

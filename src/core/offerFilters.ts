@@ -48,7 +48,7 @@ export function filterOffers<Offer extends FilterableOffer>(
   );
 }
 
-function hasPriceBounds(filters: OfferFilters): boolean {
+export function hasPriceBounds(filters: OfferFilters): boolean {
   return filters.minPrice !== undefined || filters.maxPrice !== undefined;
 }
 

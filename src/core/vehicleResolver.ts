@@ -17,9 +17,17 @@ interface NamedEntry {
   aliases: string[];
 }
 
-/** Returns the normalised keys of every name and alias of a make or model. */
+export function toModelKey(makeId: string, modelId: string): string {
+  return `${makeId}/${modelId}`;
+}
+
+/** Returns every name and alias of a make or model. */
+export function listSpellings(entry: NamedEntry): string[] {
+  return [entry.nameEn, entry.nameAr, ...entry.aliases];
+}
+
 export function listNameKeys(entry: NamedEntry): string[] {
-  return [entry.nameEn, entry.nameAr, ...entry.aliases].map(normalizeKey);
+  return listSpellings(entry).map(normalizeKey);
 }
 
 function indexByName<Entry extends NamedEntry>(entries: Entry[]): Map<string, Entry> {
@@ -56,7 +64,7 @@ export function createVehicleResolver(makes: VehicleMake[]): VehicleResolver {
     getModelKey(makeName, modelName) {
       const makeId = findMake(makeName)?.id ?? normalizeKey(makeName);
       const modelId = findModel(makeName, modelName)?.id ?? normalizeKey(modelName);
-      return `${makeId}/${modelId}`;
+      return toModelKey(makeId, modelId);
     },
     getNames(makeName, modelName) {
       const make = findMake(makeName);

@@ -8,7 +8,7 @@ import { version } from '../../package.json';
 import { getDatabasePath, runOnDatabaseFile, type DatabaseName } from '../db/database';
 import { createMediaFiles } from '../media/files';
 
-interface BackupSummary {
+interface PhotoCounts {
   photoCount: number;
   /** Photos that the database lists, but whose files were not in the data directory. */
   missingPhotoCount: number;
@@ -18,7 +18,7 @@ interface BackupSummary {
  * Copies the databases and photos of a data directory, which may be in use, into an empty or new
  * `backupDirectory`. It applies no migration, so a new release can back up before its upgrade.
  */
-export function createBackup(dataDirectory: string, backupDirectory: string): BackupSummary {
+export function createBackup(dataDirectory: string, backupDirectory: string): PhotoCounts {
   if (!existsSync(getDatabasePath(dataDirectory, 'guests'))) {
     throw new Error(`DATA_DIRECTORY must hold Samoola's databases, received ${dataDirectory}`);
   }
@@ -28,12 +28,12 @@ export function createBackup(dataDirectory: string, backupDirectory: string): Ba
   }
   chmodSync(backupDirectory, 0o700);
   try {
-    const summary = copyGuestData(dataDirectory, backupDirectory);
+    const photoCounts = copyGuestData(dataDirectory, backupDirectory);
     // Replies refer to branches, which are never deleted, so the later copy holds all of them.
     copyDatabase(dataDirectory, backupDirectory, 'catalogue');
     const createdAt = new Date().toISOString();
-    writeManifest(backupDirectory, { createdAt, version, photoCount: summary.photoCount });
-    return summary;
+    writeManifest(backupDirectory, { createdAt, version, photoCount: photoCounts.photoCount });
+    return photoCounts;
   } catch (error) {
     for (const name of readdirSync(backupDirectory)) {
       rmSync(join(backupDirectory, name), { recursive: true });
@@ -56,7 +56,7 @@ function listPhotoKeys(directory: string): string[] {
 }
 
 /** Copies the guests' database with exactly the photos that the copy lists. */
-function copyGuestData(dataDirectory: string, backupDirectory: string): BackupSummary {
+function copyGuestData(dataDirectory: string, backupDirectory: string): PhotoCounts {
   const liveFiles = createMediaFiles(dataDirectory);
   const backupFiles = createMediaFiles(backupDirectory);
   let copiedKeys: string[] = [];

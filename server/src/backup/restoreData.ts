@@ -12,9 +12,9 @@ import {
   type DatabaseName,
 } from '../db/database';
 import { getStorageFailure } from '../db/storageFailure';
+import { MEDIA_DIRECTORY_NAME } from '../media/files';
 import { PHOTO_SIZES } from '../media/photoEncoder';
 
-const MEDIA_DIRECTORY_NAME = 'media';
 const STAGING_DIRECTORY_NAME = 'restore.tmp';
 const ENTRY_NAMES = [
   MEDIA_DIRECTORY_NAME,

@@ -33,7 +33,7 @@ interface CityEntry {
   phoneticKeys: string[];
 }
 
-/** Returns a name with and without its articles. Spaces go, because أبو ظبي is also أبوظبي. */
+/** Returns a name with and without its articles. Spaces are removed: أبو ظبي is also أبوظبي. */
 function listKeys(normalizedName: string): string[] {
   return [normalizedName, removeArticles(normalizedName)].map((name) => name.replaceAll(' ', ''));
 }
@@ -57,6 +57,10 @@ function toCityEntry(row: z.infer<typeof cityRowSchema>): CityEntry {
 const readCityEntries = once(() =>
   sortBy(readReferenceRows('cities.csv', cityRowSchema), (row) => -row.population).map(toCityEntry),
 );
+
+export function listCities(): City[] {
+  return readCityEntries().map((entry) => entry.city);
+}
 
 function listExactMatches(normalizedName: string): CityEntry[] {
   const keys = listKeys(normalizedName);

@@ -4,6 +4,8 @@ import { join } from 'node:path';
 
 import { PHOTO_SIZES, type EncodedPhoto, type PhotoSize } from './photoEncoder';
 
+export const MEDIA_DIRECTORY_NAME = 'media';
+
 /** The calls on one photo are synchronous, so its row and files change in one event loop turn. */
 interface MediaFiles {
   /** Returns null when the file is missing. */
@@ -16,7 +18,7 @@ interface MediaFiles {
 
 /** Stores photos as `<dataDirectory>/media/<key>.<size>.jpg`. `key` must not be user input. */
 export function createMediaFiles(dataDirectory: string): MediaFiles {
-  const directory = join(dataDirectory, 'media');
+  const directory = join(dataDirectory, MEDIA_DIRECTORY_NAME);
   mkdirSync(directory, { recursive: true, mode: 0o700 });
 
   function getPath(key: string, size: PhotoSize): string {

@@ -94,13 +94,13 @@ function toPart(
 
 export function createPartLoader(catalogue: Database): PartLoader {
   const repository = createPartRepository(catalogue);
-  const getBranches = createBranchDirectory(catalogue);
+  const getBranchesById = createBranchDirectory(catalogue);
 
   function loadParts(rows: PartRow[], scope: PartScope): LoadedParts {
     const rowIds = rows.map((row) => row.rowId);
     const offersByPart = repository.groupOffers(rowIds);
     const rulesByPart = scope.vehicle ? repository.groupRules(rowIds, scope.vehicle.modelKey) : {};
-    const branchesById = getBranches();
+    const branchesById = getBranchesById();
     const storesById = new Map<string, Store>();
     const parts: Part[] = [];
     for (const row of rows) {

@@ -79,7 +79,7 @@ const postCloseRoute = createRoute({
 
 export function createQuoteRoutes(dependencies: Dependencies): OpenAPIHono {
   const repository = createQuoteRepository(dependencies);
-  const getBranchDirectory = createBranchDirectory(dependencies.catalogue);
+  const getBranchesById = createBranchDirectory(dependencies.catalogue);
   const router = createRouter();
 
   // Registered before /quotes/{id}, which also matches its path.
@@ -87,7 +87,7 @@ export function createQuoteRoutes(dependencies: Dependencies): OpenAPIHono {
     const origin = c.req.valid('query');
     const items = QUOTE_RADII_KM.map((radiusKm) => ({
       radiusKm,
-      storeCount: countReachedStores({ ...origin, radiusKm }, getBranchDirectory().values()),
+      storeCount: countReachedStores({ ...origin, radiusKm }, getBranchesById().values()),
     }));
     return c.json({ items }, 200);
   });

@@ -1,4 +1,4 @@
-import { toMajorUnits, toMinorUnits } from '@/core/money';
+import { MAX_PRICE, toMajorUnits, toMinorUnits } from '@/core/money';
 import {
   conditionSchema,
   createClearableSchema,
@@ -12,14 +12,13 @@ import {
 import { quoteSchema } from '@/core/schemas/quotes';
 import { z } from 'zod';
 
-const MAX_REPLY_PRICE = 10_000_000_000;
 const MAX_NOTE_LENGTH = 500;
 const CURRENCY_CODES = Intl.supportedValuesOf('currency');
 
 export const replyInputSchema = z
   .object({
     branchId: idSchema,
-    price: z.number().positive().max(MAX_REPLY_PRICE),
+    price: z.number().positive().max(MAX_PRICE),
     currency: currencySchema.refine(
       (code) => CURRENCY_CODES.includes(code),
       'must be a currency of ISO 4217',

@@ -34,7 +34,7 @@ function getStatus(row: QuoteRow, replyCount: number): Quote['status'] {
 export function createQuoteViews(dependencies: Dependencies): QuoteViews {
   const { guests, catalogue, vehicleResolver } = dependencies;
   const mediaRepository = createMediaRepository(dependencies);
-  const getBranchDirectory = createBranchDirectory(catalogue);
+  const getBranchesById = createBranchDirectory(catalogue);
   const repliesQuery = guests
     .select()
     .from(quoteReplies)
@@ -62,9 +62,9 @@ export function createQuoteViews(dependencies: Dependencies): QuoteViews {
 
   function toQuoteDetail(row: QuoteRow): QuoteDetail {
     const { sessionId, vehicleId, lat, lng, radiusKm, idempotencyKey } = row;
-    const branchDirectory = getBranchDirectory();
+    const branchesById = getBranchesById();
     const replies = listReplies(row.id).flatMap((reply) => {
-      const storeBranch = branchDirectory.get(reply.branchId);
+      const storeBranch = branchesById.get(reply.branchId);
       if (!storeBranch) return [];
       return { ...reply, ...storeBranch, distanceKm: getDistanceKm(row, storeBranch.branch) };
     });
@@ -77,7 +77,7 @@ export function createQuoteViews(dependencies: Dependencies): QuoteViews {
       radiusKm,
       idempotencyKey,
       status: getStatus(row, replies.length),
-      storeCount: countReachedStores(row, branchDirectory.values()),
+      storeCount: countReachedStores(row, branchesById.values()),
       replyCount: replies.length,
       lowestPrice: getLowestPrice(replies),
       lastReplyAt: max(replies.map((reply) => reply.updatedAt)) ?? null,

@@ -65,7 +65,7 @@ export function createVehicleRepository(dependencies: Dependencies): VehicleRepo
       .map(toVehicle);
   }
 
-  function assertRowFits(row: VehicleRow): void {
+  function assertCanSave(row: VehicleRow): void {
     const otherVehicles = listVehicles(row.sessionId).filter((vehicle) => vehicle.id !== row.id);
     if (otherVehicles.some((vehicle) => vehicle.vin === row.vin)) {
       throw new HttpError('duplicate_vin', `vin ${row.vin} is already saved in this session`);
@@ -85,7 +85,7 @@ export function createVehicleRepository(dependencies: Dependencies): VehicleRepo
       nickname: null,
       ...newVehicle,
     };
-    assertRowFits(row);
+    assertCanSave(row);
     guests.insert(vehicles).values(row).run();
     return toVehicle(row);
   }
@@ -94,11 +94,11 @@ export function createVehicleRepository(dependencies: Dependencies): VehicleRepo
     const previousRow = getRow(sessionId, vehicleId);
     const row = { ...previousRow, ...changes };
     if (row.decoded && !isEqual(toIdentity(row), toIdentity(previousRow))) {
-      // The decoder's answer, engine included, described the previous vehicle.
+      // The decoder's result, engine included, described the previous vehicle.
       row.decoded = false;
       row.engine = changes.engine ?? null;
     }
-    assertRowFits(row);
+    assertCanSave(row);
     guests.update(vehicles).set(row).where(eq(vehicles.id, row.id)).run();
     return toVehicle(row);
   }

@@ -2,15 +2,15 @@ import { MIN_MODEL_YEAR } from '@/core/schemas/vehicles';
 import sum from 'lodash/sum';
 
 const CYCLE_INDEX = 6;
-const CHECK_DIGIT_INDEX = 8;
-const YEAR_CODE_INDEX = 9;
+export const CHECK_DIGIT_INDEX = 8;
+export const YEAR_CODE_INDEX = 9;
 
 /** The characters that count as 0, 1, … 9 in the check digit's sum. */
 const CHARACTERS_BY_VALUE = '0 1AJ 2BKS 3CLT 4DMU 5ENV 6FW 7GPX 8HY 9RZ'.split(' ');
 const POSITION_WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
-const CHECK_DIGITS = '0123456789X';
+export const CHECK_DIGITS = '0123456789X';
 /** The first code is MIN_MODEL_YEAR, and the codes repeat every 30 years. */
-const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
+export const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
 const SECOND_CYCLE_START_YEAR = MIN_MODEL_YEAR + YEAR_CODES.length;
 
 export function hasValidCheckDigit(vin: string): boolean {

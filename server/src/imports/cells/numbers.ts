@@ -1,11 +1,10 @@
 import { parseDecimal } from '@/core/decimal';
-import { getCurrencyDecimals, toMinorUnits } from '@/core/money';
+import { getCurrencyDecimals, MAX_PRICE, toMinorUnits } from '@/core/money';
 import { normalizeDigits } from '@/core/text';
 
 import { CellError, type Cell } from '../row';
 import { isCurrencyLabel } from './choices';
 
-const MAX_PRICE = 10_000_000_000;
 const MAX_QUANTITY = 1_000_000;
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2100;

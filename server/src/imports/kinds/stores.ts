@@ -1,7 +1,7 @@
 import { branches, stores } from '../../db/catalogueSchema';
 import type { Dependencies } from '../../dependencies';
 import { parseCoordinate } from '../cells/numbers';
-import { createPhoneParser } from '../cells/phones';
+import { parseStorePhone } from '../cells/phones';
 import { parseIdentifier, parseText } from '../cells/text';
 import { createIdSpellingResolver } from '../keySpellings';
 import { createRecordWriter } from '../recordWriter';
@@ -26,7 +26,6 @@ export const storeFormat: ImportFormat = {
 /** A row is one branch. The rows of a store's branches repeat its name and phone number. */
 function createImporter({ catalogue }: Dependencies): RowImporter {
   const counts = createRowCounts();
-  const parseStorePhone = createPhoneParser();
   const resolveStoreId = createIdSpellingResolver(catalogue, 'stores');
   const resolveBranchId = createIdSpellingResolver(catalogue, 'branches');
   const writeStore = createRecordWriter(catalogue, {

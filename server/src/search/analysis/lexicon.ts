@@ -1,4 +1,5 @@
 import type { VehicleMake } from '@/core/schemas/vehicles';
+import { listSpellings } from '@/core/vehicleResolver';
 import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
 
@@ -6,7 +7,7 @@ import type { Concept, Dictionary, Term } from './dictionaryFiles';
 import { createStemmer } from './stemmer';
 import { isArabic, listNormalizedWords, normalizeWord, splitWords } from './tokenizer';
 import { toWordToken } from './tokens';
-import { indexVehicleNames, listVehicleSpellings, type VehicleName } from './vehicleNames';
+import { indexVehicleNames, type VehicleName } from './vehicleNames';
 
 /** Bounds the memory that the words of arbitrary queries can take. */
 const MAX_CACHED_FORM_COUNT = 20_000;
@@ -68,9 +69,7 @@ function listPrefixes(text: string): string[] {
 
 export function createLexicon({ terms, plurals }: Dictionary, makes: VehicleMake[]): Lexicon {
   const termTexts = terms.map((term) => term.text);
-  const vehicleTexts = makes
-    .flatMap((make) => [make, ...make.models])
-    .flatMap(listVehicleSpellings);
+  const vehicleTexts = makes.flatMap((make) => [make, ...make.models]).flatMap(listSpellings);
   const listedWords = [...termTexts, ...vehicleTexts].flatMap(splitWords).map((word) => word.text);
   const getStem = createStemmer({
     termWords: termTexts.flatMap(listNormalizedWords),

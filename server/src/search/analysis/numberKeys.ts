@@ -36,7 +36,7 @@ export function getBarcodeKey(text: string): string {
   return BARCODE_KEY_PREFIX + normalizePartNumber(text).padStart(MAX_BARCODE_LENGTH, '0');
 }
 
-/** The key with the Mercedes A serves prefixes that are too short to be recognised as such. */
+/** A Mercedes number is also indexed with its A, which `getNumberKey` leaves on a short prefix. */
 function listEntries(kind: NumberKind, value: string): NumberEntry[] {
   const keys =
     kind === 'barcode' ? [getBarcodeKey(value)] : [getNumberKey(value), foldNumber(value)];

@@ -1,4 +1,5 @@
-import type { VehicleMake, VehicleModel } from '@/core/schemas/vehicles';
+import type { VehicleMake } from '@/core/schemas/vehicles';
+import { listSpellings, toModelKey } from '@/core/vehicleResolver';
 import flatMap from 'lodash/flatMap';
 
 import { isYear } from './tokenizer';
@@ -12,10 +13,6 @@ export interface VehicleName {
   requiresMake: boolean;
 }
 
-export function listVehicleSpellings(entry: VehicleMake | VehicleModel): string[] {
-  return [entry.nameEn, entry.nameAr, ...entry.aliases];
-}
-
 /** Indexes every name and alias of `makes` and of their models by `getKey(name)`. */
 export function indexVehicleNames(
   makes: VehicleMake[],
@@ -24,8 +21,8 @@ export function indexVehicleNames(
   const namesByKey = new Map<string, VehicleName[]>();
   for (const make of makes) {
     for (const entry of [make, ...make.models]) {
-      const modelKey = entry === make ? null : `${make.id}/${entry.id}`;
-      for (const key of new Set(listVehicleSpellings(entry).map(getKey))) {
+      const modelKey = entry === make ? null : toModelKey(make.id, entry.id);
+      for (const key of new Set(listSpellings(entry).map(getKey))) {
         const requiresMake = modelKey !== null && (/^(\d{1,2}|\D{1,2})$/.test(key) || isYear(key));
         const name = { makeId: make.id, modelKey, requiresMake };
         namesByKey.set(key, [...(namesByKey.get(key) ?? []), name]);

@@ -34,7 +34,7 @@ function groupByImportance({ phrases, head }: Reading): Phrase[][] {
 
 /**
  * Returns `reading` with as many of its phrases as one part has. Returns undefined rather than
- * omit the requested part: other parts of the same vehicle are no answer.
+ * omit the requested part: other parts of the same vehicle are irrelevant.
  */
 export function omitPhrases(context: QueryContext, reading: Reading): Reading | undefined {
   let best: Reading = { ...reading, phrases: [], omittedPhrases: reading.phrases };

@@ -1,5 +1,5 @@
 import { getDistanceKm } from '@/core/distance';
-import type { OfferFilters } from '@/core/offerFilters';
+import { hasPriceBounds, type OfferFilters } from '@/core/offerFilters';
 import type { Coordinates } from '@/core/schemas/common';
 import memoize from 'lodash/memoize';
 
@@ -26,10 +26,6 @@ type OfferConditionBuilder = (
   origin: Coordinates | null,
 ) => PartCondition | null;
 
-function hasPriceRange({ minPrice, maxPrice }: OfferFilters): boolean {
-  return minPrice !== undefined || maxPrice !== undefined;
-}
-
 /** A unary plus keeps SQLite from seeking each listed value instead of reading a part's offers. */
 function listPredicates(
   filters: OfferFilters,
@@ -42,7 +38,7 @@ function listPredicates(
     predicates.push('+condition IN (SELECT value FROM json_each(@conditions))');
   }
   if (branchIds) predicates.push('+branch_id IN (SELECT value FROM json_each(@branchIds))');
-  if (hasPriceRange(filters)) {
+  if (hasPriceBounds(filters)) {
     const referenceCurrency = origin ? NEAREST_CURRENCY : MOST_COMMON_CURRENCY;
     predicates.push(
       `currency = ${filters.currency ? '@currency' : referenceCurrency}`,
@@ -72,7 +68,7 @@ export function createOfferConditionBuilder(catalogue: Database): OfferCondition
   }
 
   function hasUnusedCurrency(filters: OfferFilters): boolean {
-    if (!filters.currency || !hasPriceRange(filters)) return false;
+    if (!filters.currency || !hasPriceBounds(filters)) return false;
     const isUsedCurrency = getCurrencyCheck();
     return !isUsedCurrency(filters.currency);
   }
