@@ -1,4 +1,5 @@
 import { fireEventAsync, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import difference from 'lodash/difference';
 
 import * as offerHeadingModule from '@/ui/offers/OfferHeading';
 import * as partRowModule from '@/ui/parts/PartRow';
@@ -52,11 +53,6 @@ describe.each([
   ['en', /[a-z\d]/i],
   ['ar', /[\u0621-\u064A]|^SKU$/],
 ])('in the language %s', (language, namePattern) => {
-  function hasRoleAndName(element) {
-    const role = element.props.role ?? element.props.accessibilityRole;
-    return screen.queryAllByRole(role ?? 'missing', { name: namePattern }).includes(element);
-  }
-
   it.each([
     ['/', /2018/],
     ['/garage', /512048/],
@@ -75,11 +71,13 @@ describe.each([
         !isHiddenFromAccessibility(element),
     );
 
+    const namedControls = screen.getAllByRole(/^(button|tab|radio|checkbox|switch)$/, {
+      name: namePattern,
+    });
+
     expect(controls).not.toHaveLength(0);
     expect(
-      controls
-        .filter((control) => !hasRoleAndName(control))
-        .map(({ props }) => props.accessibilityLabel),
+      difference(controls, namedControls).map(({ props }) => props.accessibilityLabel),
     ).toEqual([]);
   });
 });

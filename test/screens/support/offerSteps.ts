@@ -18,7 +18,7 @@ export async function openAllOffers(options) {
   const heading = await findHeading('6 offers');
   await fireEventAsync(heading, 'contentSizeChange', LIST_SIZE.width, LIST_SIZE.height);
   await fireEventAsync.scroll(heading, { nativeEvent });
-  await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(6));
+  await waitFor(() => expect(listBranchNames()).toHaveLength(6));
   return app;
 }
 

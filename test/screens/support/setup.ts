@@ -1,3 +1,5 @@
+import { globalAgent } from 'node:http';
+
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
@@ -14,18 +16,30 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
+// Nor must a request whose response the API stand-in still holds.
+afterAll(() => globalAgent.destroy());
+
 // Responses from a real server arrive at any time, so their updates cannot be wrapped in act().
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-
-// expo-router's test helpers install this mock, which lacks useReducedMotion.
+// The library's own mock, which expo-router's test helpers install, lacks useReducedMotion.
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
+  __esModule: true,
+  default: { View: 'View', createAnimatedComponent: (component) => component },
   useReducedMotion: () => true,
+  useSharedValue: () => ({ set: jest.fn() }),
+  withDelay: jest.fn(),
+  withTiming: jest.fn(),
 }));
+
+// Icons are decorative, and drawing their paths would take much of each test's time.
+jest.mock('react-native-svg', () => {
+  const names = ['Svg', 'Circle', 'Ellipse', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect'];
+  return Object.fromEntries(names.map((name) => [name, () => null]));
+});
 
 // The real sheet never finishes its animation under Jest. This one keeps the portal and no motion.
 jest.mock('@gorhom/bottom-sheet', () => {
