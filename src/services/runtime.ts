@@ -39,7 +39,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     if (state === 'active') runMaintenance();
   });
 
-  function dispose(): void {
+  function disposeRuntime(): void {
     unsubscribeOnline();
     appStateSubscription.remove();
     sessionManager.dispose();
@@ -47,5 +47,5 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     queryClient.clear();
   }
 
-  return { store, queryClient, sessionManager, dispose };
+  return { store, queryClient, sessionManager, dispose: disposeRuntime };
 }

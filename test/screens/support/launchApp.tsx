@@ -21,7 +21,7 @@ export async function installApp({ vehicles, ...storageOptions } = {}) {
     return <ServicesProvider services={device.services}>{children}</ServicesProvider>;
   }
 
-  async function start(url = '/') {
+  async function startApp(url = '/') {
     // A phone starts in the direction that the app stored before its last reload.
     const language = device.readStoredValue('app.language') ?? device.services.locale.languageCode;
     jest.spyOn(I18nManager, 'getConstants').mockReturnValue({ isRTL: language === 'ar' });
@@ -33,11 +33,11 @@ export async function installApp({ vehicles, ...storageOptions } = {}) {
     ...device,
     api,
     guest,
-    start,
+    start: startApp,
     /** Kills the app and starts it again on the same storage. */
     async restart(url) {
       screen.unmount();
-      await start(url);
+      await startApp(url);
     },
     async goOffline() {
       await api.addFault('unreachable');
